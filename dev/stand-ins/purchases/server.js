@@ -1,0 +1,3 @@
+export async function createPurchasesServerStandIns() {
+  return { env: {}, services: {}, controls: {}, registerRoutes() {} };
+}

@@ -1,0 +1,3 @@
+export async function createPushServerStandIns() {
+  return { env: {}, services: {}, controls: {}, registerRoutes() {} };
+}
