@@ -1,0 +1,3 @@
+import { MeScreen } from './screens/MeScreen';
+
+export const meFeature = { tab: { name: 'Me', component: MeScreen } };

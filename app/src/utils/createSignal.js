@@ -1,0 +1,13 @@
+/** A single event source. `subscribe` returns its unsubscribe function. */
+export const createSignal = () => {
+  const listeners = new Set();
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => [...listeners].forEach(listener => listener(value)),
+  };
+};

@@ -1,0 +1,5 @@
+export const formatCount = (count, singular, plural) =>
+  `${count} ${count === 1 ? singular : plural}`;
+
+export const formatCityDetails = city =>
+  [city.region, city.country].filter(Boolean).join(', ');
