@@ -1,0 +1,5 @@
+export const chatRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

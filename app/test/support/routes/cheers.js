@@ -1,0 +1,5 @@
+export const cheersRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

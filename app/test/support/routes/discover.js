@@ -1,0 +1,5 @@
+export const discoverRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

@@ -1,0 +1,5 @@
+export const eventsRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

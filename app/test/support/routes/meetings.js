@@ -1,0 +1,5 @@
+export const meetingsRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

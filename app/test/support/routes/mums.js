@@ -1,0 +1,5 @@
+export const mumsRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

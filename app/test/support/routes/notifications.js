@@ -1,0 +1,5 @@
+export const notificationsRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};

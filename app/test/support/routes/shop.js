@@ -1,0 +1,5 @@
+export const shopRoutes = {
+  createState: () => ({}),
+  routes: {},
+  socketHandlers: {},
+};
