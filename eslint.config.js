@@ -31,6 +31,12 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-modal-datetime-picker',
 ];
 
+const BARREL_PACKAGES = [
+  '@expo-google-fonts/nunito-sans',
+  'date-fns',
+  'date-fns/locale',
+];
+
 const toFeaturePath = name => `./server/src/features/${name}`;
 
 const tierZones = SERVER_FEATURE_TIERS.slice(1).map((tier, index) => ({
@@ -137,6 +143,10 @@ export default [
       'no-restricted-imports': [
         'error',
         {
+          paths: BARREL_PACKAGES.map(name => ({
+            name,
+            message: 'Import a subpath; Metro does no tree shaking.',
+          })),
           patterns: [
             {
               group: [...NATIVE_ONLY_PACKAGES, '**/device/*'],

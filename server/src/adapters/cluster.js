@@ -1,0 +1,3 @@
+export const clusterSettings = {};
+
+export const createClusterServices = () => ({});

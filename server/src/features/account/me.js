@@ -1,0 +1,98 @@
+import { derivePerks, getEffectiveRadiusKm } from '@amikina/rules/perks';
+import { PROFILE_REQUIRED } from '@amikina/rules/refusals';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { selectOwnedEntitlements } from '../../access/viewer.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
+import {
+  BOOLEAN,
+  describeArray,
+  describeNullable,
+  describeObject,
+  INSTANT,
+  INTEGER,
+  STRING,
+} from '../../http/replySchemas.js';
+import { Refusal } from '../../Refusal.js';
+import { cityReply, selectCity } from '../cities/replies.js';
+import {
+  MEMBER_PROFILE_COLUMNS,
+  memberProfileReply,
+  presentMemberProfile,
+} from '../members/replies.js';
+
+export const meReply = describeObject({
+  ...memberProfileReply.properties,
+  status: STRING,
+  birthDate: STRING,
+  travelCityId: describeNullable(STRING),
+  travelCity: describeNullable(cityReply),
+  radiusKm: INTEGER,
+  minAge: describeNullable(INTEGER),
+  maxAge: describeNullable(INTEGER),
+  email: describeNullable(STRING),
+  phone: describeNullable(STRING),
+  entitlements: describeArray(
+    describeObject({ product: STRING, platform: STRING, purchasedAt: INSTANT }),
+  ),
+  perks: describeObject({
+    showAds: BOOLEAN,
+    hasUnlimitedCheers: BOOLEAN,
+    seesCheerSenders: BOOLEAN,
+    canChooseRadius: BOOLEAN,
+  }),
+  storeAccountToken: STRING,
+  suspensionReason: describeNullable(STRING),
+  confirmedWomanAt: INSTANT,
+  acceptedRulesVersion: INTEGER,
+  createdAt: INSTANT,
+});
+
+const fetchMeRows = definePreparedQuery('me', (db, param) =>
+  db
+    .selectFrom('members')
+    .innerJoin('accounts', 'accounts.id', 'members.id')
+    .select([
+      ...MEMBER_PROFILE_COLUMNS,
+      'members.status',
+      'members.radiusKm',
+      'members.minAge',
+      'members.maxAge',
+      'members.storeAccountToken',
+      'members.suspensionReason',
+      'members.confirmedWomanAt',
+      'members.acceptedRulesVersion',
+      'members.createdAt',
+      'accounts.email',
+      'accounts.phone',
+      selectCity('members.travelCityId').as('travelCity'),
+      jsonArrayFrom(
+        selectOwnedEntitlements(sql.ref('members.id'))
+          .select(['product', 'platform', 'purchasedAt'])
+          .orderBy('purchasedAt'),
+      ).as('entitlements'),
+    ])
+    .where('members.id', '=', param('memberId', 'uuid')),
+);
+
+/** Returns the member's own profile as a `meReply`. */
+export const getMe = async (context, memberId) => {
+  const [row] = await fetchMeRows(context, { memberId });
+  if (!row) {
+    throw new Refusal(PROFILE_REQUIRED);
+  }
+  const perks = derivePerks(
+    row.entitlements.map(entitlement => entitlement.product),
+  );
+  return {
+    ...row,
+    ...presentMemberProfile(context, row),
+    travelCityId: row.travelCity?.id ?? null,
+    radiusKm: getEffectiveRadiusKm(perks, row.radiusKm),
+    entitlements: row.entitlements.map(entitlement => ({
+      ...entitlement,
+      purchasedAt: new Date(entitlement.purchasedAt),
+    })),
+    perks,
+  };
+};

@@ -1,0 +1,87 @@
+import {
+  defineEnum,
+  defineObject,
+  defineText,
+  idParamsSchema,
+} from '@amikina/rules/fields';
+import { MAX_PHOTO_BYTES } from '@amikina/rules/photos';
+import { TOO_LARGE } from '@amikina/rules/refusals';
+import multipart from '@fastify/multipart';
+import { ACCESS_APPLICANT, ACCESS_OPEN } from '../../access/viewer.js';
+import { describeObject } from '../../http/replySchemas.js';
+import { createFieldRefusal, Refusal } from '../../Refusal.js';
+import { readSignedPhoto, storePhoto } from './actions.js';
+import { PHOTO_SIZES } from './encodePhoto.js';
+import { photoReply, presentPhoto } from './replies.js';
+
+const UPLOAD_LIMIT = { name: 'photoUploads', maxCount: 60, windowSeconds: 600 };
+const DOWNLOAD_LIMIT = {
+  name: 'photoDownloads',
+  maxCount: 12_000,
+  windowSeconds: 60,
+};
+const BINARY = { type: 'string', format: 'binary' };
+
+export const photoParamsSchema = idParamsSchema.shape({
+  size: defineEnum(PHOTO_SIZES).required(),
+});
+
+const signedQuerySchema = defineObject({
+  expires: defineText({ maxLength: 20 }).default(''),
+  signature: defineText({ maxLength: 100 }).default(''),
+});
+
+const readUpload = async request => {
+  try {
+    const file = await request.file();
+    return await file.toBuffer();
+  } catch (error) {
+    throw error.code === 'FST_REQ_FILE_TOO_LARGE'
+      ? new Refusal(TOO_LARGE, {
+          message: `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+        })
+      : createFieldRefusal(
+          'file',
+          'Send one photo as the multipart field "file".',
+        );
+  }
+};
+
+export const photoRoutes = async (app, { context }) => {
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+  });
+
+  app.post('/photos', {
+    config: { access: ACCESS_APPLICANT, rateLimit: UPLOAD_LIMIT },
+    schema: {
+      summary: 'Upload a photo',
+      consumes: ['multipart/form-data'],
+      multipartBody: describeObject({ file: BINARY }),
+      response: { 200: photoReply },
+    },
+    handler: async request =>
+      presentPhoto(
+        context,
+        await storePhoto(context, request.viewer.id, await readUpload(request)),
+      ),
+  });
+
+  app.get('/photos/:id/:size', {
+    config: { access: ACCESS_OPEN, rateLimit: DOWNLOAD_LIMIT },
+    schema: {
+      summary: 'Download a photo by its signed URL',
+      params: photoParamsSchema,
+      querystring: signedQuerySchema,
+      produces: ['image/jpeg'],
+      response: { 200: BINARY },
+    },
+    handler: async ({ params, query }, reply) => {
+      const jpeg = await readSignedPhoto(context, { ...params, ...query });
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=86400')
+        .send(jpeg);
+    },
+  });
+};

@@ -1,0 +1,71 @@
+import { STATUS_DELETED } from '@amikina/rules/profile';
+import { MEMBER_HIDDEN } from '@amikina/rules/socketEvents';
+import { fetchPage } from '../../database/pagination.js';
+import { runInTransaction } from '../../database/transaction.js';
+import { emitToMembers } from '../../realtime/rooms.js';
+import { createFieldRefusal, createNotFoundRefusal } from '../../Refusal.js';
+import { runLifecycleHooks } from '../account/lifecycleHooks.js';
+import { lockMembers } from '../members/actions.js';
+import {
+  presentMemberSummary,
+  selectMemberSummary,
+} from '../members/replies.js';
+
+export const blockMember = (context, blockerId, blockedId) =>
+  runInTransaction(context, async transaction => {
+    if (blockerId === blockedId) {
+      throw createFieldRefusal('userId', 'You can’t block yourself.');
+    }
+    const members = await lockMembers(transaction, [blockerId, blockedId]);
+    const blocked = members.find(member => member.id === blockedId);
+    // A member who was never verified has never been visible to anyone.
+    if (!blocked?.verifiedAt || blocked.status === STATUS_DELETED) {
+      throw createNotFoundRefusal();
+    }
+    const inserted = await transaction.db
+      .insertInto('blocks')
+      .values({ blockerId, blockedId, createdAt: context.clock.now() })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('blockerId')
+      .executeTakeFirst();
+    if (inserted) {
+      await runLifecycleHooks('handleBlock', transaction, blockerId, blockedId);
+      emitToMembers(transaction, [blockerId], MEMBER_HIDDEN, {
+        memberId: blockedId,
+      });
+      emitToMembers(transaction, [blockedId], MEMBER_HIDDEN, {
+        memberId: blockerId,
+      });
+    }
+  });
+
+export const unblockMember = ({ db }, blockerId, blockedId) =>
+  db
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
+
+export const listBlocks = (context, blockerId, cursor) =>
+  fetchPage(
+    context.db
+      .selectFrom('blocks')
+      .innerJoin('members', 'members.id', 'blocks.blockedId')
+      .select([
+        'blocks.createdAt',
+        selectMemberSummary('blocks.blockedId').as('member'),
+      ])
+      .where('blocks.blockerId', '=', blockerId)
+      .where('members.status', '<>', STATUS_DELETED),
+    {
+      cursor,
+      keys: [
+        ['blocks.createdAt', 'timestamptz'],
+        ['blocks.blockedId', 'uuid'],
+      ],
+      presentRow: row => ({
+        ...presentMemberSummary(context, row.member),
+        createdAt: row.createdAt,
+      }),
+    },
+  );

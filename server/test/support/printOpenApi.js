@@ -1,0 +1,15 @@
+/** Prints the server's OpenAPI document. It opens no connection. */
+import { buildServer } from '../../src/buildServer.js';
+import { readConfig } from '../../src/config.js';
+import { createServices } from '../../src/createServices.js';
+import { TEST_SETTINGS } from './testSettings.js';
+
+const config = readConfig({
+  ...TEST_SETTINGS,
+  DATABASE_URL: 'postgres://unused',
+  PHOTO_DIR: 'unused',
+});
+const app = await buildServer(createServices(config));
+await app.ready();
+console.log(JSON.stringify(app.swagger()));
+await app.close();
