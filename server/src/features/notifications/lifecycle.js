@@ -1,1 +1,9 @@
-export const notificationLifecycle = {};
+import { getNotificationSettings } from './settings.js';
+
+export const notificationLifecycle = {
+  async exportData(context, memberId) {
+    return {
+      notificationSettings: await getNotificationSettings(context, memberId),
+    };
+  },
+};
