@@ -1,3 +1,50 @@
-export function createPushAppStandIns() {
-  return {};
+import axios from 'axios';
+
+const POLL_INTERVAL_MS = 700;
+
+/**
+ * A PushGateway that polls the dev server's push service. `deliverMessage`
+ * fires a message on demand.
+ */
+export function createPushAppStandIns(services, { deviceId }) {
+  const token = `push-${deviceId}`;
+  const pushService = axios.create({
+    baseURL: `${services.serverUrl}/dev/push/${token}`,
+    adapter: services.httpAdapter,
+  });
+  const handlers = new Set();
+
+  const deliverMessage = message =>
+    handlers.forEach(handler => handler(message));
+
+  const collectMessages = () =>
+    pushService.post('/collect', {}).then(
+      response => response.data.forEach(deliverMessage),
+      // The device is offline; the service keeps the messages for the next poll.
+      () => {},
+    );
+
+  const pushGateway = {
+    token,
+    deliverMessage,
+
+    async register() {
+      await pushService.post('/register', {});
+      return { token, platform: 'ios' };
+    },
+
+    onMessage(handler) {
+      handlers.add(handler);
+      const timer = setInterval(collectMessages, POLL_INTERVAL_MS);
+      return () => {
+        handlers.delete(handler);
+        clearInterval(timer);
+      };
+    },
+
+    async unregister() {
+      await pushService.post('/unregister', {});
+    },
+  };
+  return { pushGateway };
 }
