@@ -1,0 +1,2 @@
+export const postEntitlement = (client, { platform, storeTransactionId }) =>
+  client.post('/entitlements', { platform, storeTransactionId });
