@@ -1,0 +1,124 @@
+import { KIND_MESSAGE } from '@amikina/rules/chat';
+import { BLOCKED } from '@amikina/rules/refusals';
+import { expressionBuilder } from 'kysely';
+import {
+  canOpenConversation,
+  canWriteInConversation,
+  selectPeerId,
+} from '../../access/conversations.js';
+import {
+  ACCESS_VERIFIED,
+  isLiveSession,
+  loadViewer,
+} from '../../access/viewer.js';
+import { runInTransaction } from '../../database/transaction.js';
+import { createNotFoundRefusal, Refusal } from '../../Refusal.js';
+import { attachPhotos } from '../photos/actions.js';
+import { defineMessageAppend } from './appendMessage.js';
+import { MESSAGE_COLUMNS, presentMessage } from './messageReplies.js';
+
+const eb = expressionBuilder();
+
+const selectSentMessage = (db, senderId, clientId) =>
+  db
+    .selectFrom('messages')
+    .where('messages.senderId', '=', senderId)
+    .where('messages.clientId', '=', clientId);
+
+const appendMemberMessage = defineMessageAppend('send_message', param => {
+  const senderId = param('senderId', 'uuid');
+  const duplicate = selectSentMessage(eb, senderId, param('clientId', 'uuid'));
+  return eb.and([
+    isLiveSession(param('sessionId', 'uuid')),
+    canWriteInConversation(senderId),
+    eb.not(eb.exists(duplicate.select('messages.id'))),
+  ]);
+});
+
+/** Returns the message that `senderId` already sent with `clientId`, or undefined. */
+export const findSentMessage = async (context, senderId, clientId) => {
+  const row = await selectSentMessage(context.db, senderId, clientId)
+    .select(MESSAGE_COLUMNS)
+    .executeTakeFirst();
+  return row && presentMessage(context, row);
+};
+
+/** Returns `{ id, type, peerId }`, or throws `not_found` or `blocked`. */
+export const getWritableConversation = async (
+  { db },
+  memberId,
+  conversationId,
+) => {
+  const { canWrite, ...conversation } = await db
+    .selectFrom('conversations')
+    .select([
+      'id',
+      'type',
+      selectPeerId(memberId).as('peerId'),
+      canWriteInConversation(memberId).as('canWrite'),
+    ])
+    .where('id', '=', conversationId)
+    .where(canOpenConversation(memberId))
+    .executeTakeFirstOrThrow(createNotFoundRefusal);
+  if (!canWrite) {
+    throw new Refusal(BLOCKED);
+  }
+  return conversation;
+};
+
+const storeMessage = async (context, session, input, photo = null) => {
+  const { clientId, conversationId, text = '', meetSuggestion = null } = input;
+  const delivery = await appendMemberMessage(context, {
+    kind: KIND_MESSAGE,
+    senderId: session.memberId,
+    sessionId: session.sessionId,
+    clientId,
+    conversationId,
+    text,
+    photo,
+    meetSuggestion,
+  });
+  if (!delivery) {
+    // The statement does not say which condition failed; these calls do.
+    await loadViewer(context, session, ACCESS_VERIFIED);
+    await getWritableConversation(context, session.memberId, conversationId);
+    throw new Error('Message not stored: clientId is used or rights changed');
+  }
+  return delivery;
+};
+
+const storePhotoMessage = (context, session, input) =>
+  runInTransaction(context, async transaction => {
+    const [photo] = await attachPhotos(
+      transaction,
+      session.memberId,
+      [input.photoId],
+      'photoId',
+    );
+    return storeMessage(transaction, session, input, photo);
+  });
+
+/**
+ * Stores and delivers `input`, `{ clientId, conversationId, text?, photoId?,
+ * meetSuggestion? }`, after checking the rights of `session`, `{ memberId,
+ * sessionId }`. Returns the message; a repeated `clientId` returns the first.
+ */
+export const sendMessage = async (context, session, input) => {
+  const store = input.photoId ? storePhotoMessage : storeMessage;
+  try {
+    const delivery = await store(context, session, input);
+    return delivery.message;
+  } catch (error) {
+    // A resend fails on its clientId or on its photo, which is already attached.
+    const sentMessage = await findSentMessage(
+      context,
+      session.memberId,
+      input.clientId,
+    );
+    if (!sentMessage) {
+      throw error;
+    }
+    await loadViewer(context, session, ACCESS_VERIFIED);
+    return sentMessage;
+  }
+};
