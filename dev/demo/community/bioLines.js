@@ -71,4 +71,5 @@ export const FIRST_NAMES = splitList(`
   Marlene, Pia, Romy, Carla, Eva, Ruth, Doris, Heike, Anja, Silke,
   Bettina, Regina, Veronika, Barbara, Christina, Nicole, Melanie, Jasmin, Vanessa, Larissa,
   Anna-Lena, Marie-Luise, Josefine, Emilia, Matilda, Rosa, Alma, Stella, Fiona, Tabea,
-  Dana, Livia, Selma, Jule, Kira, Mona, Nele, Rita, Thea, Yara`);
+  Dana, Livia, Selma, Jule, Kira, Mona, Nele, Rita, Thea, Yara,
+  Bianca, Cora, Edith, Gloria, Henriette, Irene, Lydia, Malin, Ramona, Ulrike`);

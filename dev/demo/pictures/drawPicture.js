@@ -19,10 +19,10 @@ function placeFigure(person, random) {
 }
 
 /**
- * Renders `scene` as a JPEG, with `person` (`{ seed, age }`) in front if given.
+ * Draws `scene` as SVG, with `person` (`{ seed, age }`) in front if given.
  * The same arguments always give the same picture.
  */
-export function renderPicture({ seed, scene, person, width, height }) {
+export function drawPicture({ seed, scene, person, width, height }) {
   const random = createRandom(seed);
   const svg = [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 1200 1200" preserveAspectRatio="xMidYMid slice">`,
@@ -30,5 +30,7 @@ export function renderPicture({ seed, scene, person, width, height }) {
     person ? placeFigure(person, random) : '',
     '</svg>',
   ].join('');
-  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+  return Buffer.from(svg);
 }
+
+export const renderJpeg = svg => sharp(svg).jpeg({ quality: 90 }).toBuffer();

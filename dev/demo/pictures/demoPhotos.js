@@ -1,0 +1,77 @@
+/**
+ * Demo photos are stored as SVG and rendered when first requested, because
+ * encoding all of them would add a minute to the first start.
+ */
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import {
+  COLOR_GRID,
+  PHOTO_SIZES,
+} from '../../../server/src/features/photos/encodePhoto.js';
+import { writePhotoFiles } from '../../../server/src/features/photos/files.js';
+import { drawPicture, renderJpeg } from './drawPicture.js';
+
+const THUMBNAIL_SCALE = 0.3;
+
+const isSvg = bytes => bytes.toString('latin1', 0, 4) === '<svg';
+
+/** A photo store inside the database, so that every checkout that shares the database has its files. */
+export async function createDemoPhotoStore(pool) {
+  await pool.query(`
+    create schema if not exists demo;
+    create table if not exists demo.photo_files (key text primary key, bytes bytea not null)`);
+  const renderedJpegs = new Map();
+
+  return {
+    writeFile: (key, bytes) =>
+      pool.query('insert into demo.photo_files values ($1, $2)', [key, bytes]),
+    deleteFile: key =>
+      pool.query('delete from demo.photo_files where key = $1', [key]),
+    async readFile(key) {
+      const { rows } = await pool.query(
+        'select bytes from demo.photo_files where key = $1',
+        [key],
+      );
+      const [{ bytes }] = rows;
+      if (isSvg(bytes) && !renderedJpegs.has(key)) {
+        renderedJpegs.set(key, renderJpeg(bytes));
+      }
+      return renderedJpegs.get(key) ?? bytes;
+    },
+  };
+}
+
+/** Stores `picture` (the argument of `drawPicture`) as an upload of `ownerId` and returns its id. */
+export async function storeDemoPhoto(context, ownerId, picture) {
+  const id = randomUUID();
+  const { width, height } = picture;
+  const svg = drawPicture(picture);
+  const thumbnailSvg = drawPicture({
+    ...picture,
+    width: width * THUMBNAIL_SCALE,
+    height: height * THUMBNAIL_SCALE,
+  });
+  const colorGrid = await sharp(drawPicture({ ...picture, ...COLOR_GRID }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+
+  await context.db
+    .insertInto('photos')
+    .values({
+      id,
+      ownerId,
+      width,
+      height,
+      colorGrid,
+      state: 'uploaded',
+      createdAt: context.clock.now(),
+    })
+    .execute();
+  await writePhotoFiles(
+    context,
+    id,
+    PHOTO_SIZES.map(size => (size === 'thumbnail' ? thumbnailSvg : svg)),
+  );
+  return id;
+}
