@@ -15,6 +15,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import { createNotFoundRefusal, Refusal } from '../../Refusal.js';
 import { attachPhotos } from '../photos/actions.js';
 import { defineMessageAppend } from './appendMessage.js';
+import { pushMessage } from './messagePush.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messageReplies.js';
 
 const eb = expressionBuilder();
@@ -107,6 +108,7 @@ export const sendMessage = async (context, session, input) => {
   const store = input.photoId ? storePhotoMessage : storeMessage;
   try {
     const delivery = await store(context, session, input);
+    pushMessage(context, delivery);
     return delivery.message;
   } catch (error) {
     // A resend fails on its clientId or on its photo, which is already attached.
