@@ -35,17 +35,18 @@ export const selectPeerId = memberId =>
     .else(eb.ref('conversations.lowMemberId'))
     .end();
 
-/** Self-contained condition: the two members have a direct conversation, blocked or not. */
-export const hasDirectConversation = (memberId, otherMemberId) => {
+/** Self-contained subquery: the id of the two members' direct conversation, blocked or not. */
+export const selectDirectConversationId = (memberId, otherMemberId) => {
   const pair = sql`${memberId}::uuid, ${otherMemberId}::uuid`;
-  return eb.exists(
-    eb
-      .selectFrom('conversations as direct')
-      .select('direct.id')
-      .where('direct.lowMemberId', '=', sql`least(${pair})`)
-      .where('direct.highMemberId', '=', sql`greatest(${pair})`),
-  );
+  return eb
+    .selectFrom('conversations as direct')
+    .select('direct.id')
+    .where('direct.lowMemberId', '=', sql`least(${pair})`)
+    .where('direct.highMemberId', '=', sql`greatest(${pair})`);
 };
+
+export const hasDirectConversation = (memberId, otherMemberId) =>
+  eb.exists(selectDirectConversationId(memberId, otherMemberId));
 
 /** Self-contained subquery: the `peerId` of each of her direct conversations, blocked or not. */
 export const selectDirectPeerIds = memberId =>
