@@ -8,7 +8,7 @@ export const LaunchScreen = () => (
   <LinearGradient
     accessible
     role="progressbar"
-    aria-label="Amikina is starting"
+    accessibilityLabel="Amikina is starting"
     colors={gradients.brand}
     style={styles.screen}
   >

@@ -5,6 +5,9 @@ import { FailureScreen } from '../components/ErrorBoundary';
 import { LaunchScreen } from '../components/LaunchScreen';
 import { navigationTheme } from '../constants/libraryThemes';
 import { AccountLoadingScreen } from '../features/me/screens/AccountLoadingScreen';
+import { OnboardingNavigator } from '../features/onboarding/OnboardingNavigator';
+import { SuspensionNavigator } from '../features/safety/SuspensionNavigator';
+import { SignInNavigator } from '../features/sign-in/SignInNavigator';
 import { selectStage, useMeStore } from '../store/meStore';
 import { useRuntime, useSignInStore } from '../store/runtimeContext';
 import { SessionContext } from '../store/sessionContext';
@@ -12,10 +15,10 @@ import { useIsHiddenByModal } from '../utils/useModalLayer';
 import { MemberNavigator } from './MemberNavigator';
 
 const STAGE_COMPONENTS = {
-  signedOut: LaunchScreen,
+  signedOut: SignInNavigator,
   loading: AccountLoadingScreen,
-  onboarding: LaunchScreen,
-  suspended: LaunchScreen,
+  onboarding: OnboardingNavigator,
+  suspended: SuspensionNavigator,
   member: MemberNavigator,
 };
 

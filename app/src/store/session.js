@@ -119,6 +119,7 @@ export const openSession = async (runtime, tokens, onRefused) => {
     cache,
     connection,
     showToast: runtime.showToast,
+    describeError: runtime.describeError,
     reportError,
     navigate: navigator.navigate,
     getCurrentRoute: navigator.getCurrentRoute,

@@ -42,9 +42,9 @@ const notifyServerOfSignOut = async (session, features) => {
  */
 export const createSignInStore = runtime =>
   createStore((set, get) => {
-    const handleRefusedRefresh = async () => {
-      await get().endSession();
+    const handleRefusedRefresh = () => {
       runtime.showToast('You’ve been signed out. Please sign in again.');
+      get().endSession();
     };
 
     return {

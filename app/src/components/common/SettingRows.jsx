@@ -80,7 +80,7 @@ export const SwitchRow = ({
       <RowContent icon={icon} label={label} hint={hint} />
     </Pressable>
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -9,7 +9,8 @@ import { Text } from './Text';
 export const LoadingState = ({ style }) => (
   <View style={[styles.state, style]}>
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      accessibilityLabel="Loading"
       size="large"
       color={palette.accent}
     />

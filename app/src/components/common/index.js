@@ -15,6 +15,7 @@ export { Icon } from './Icon';
 export { IconDisc, IconTile } from './IconButtons';
 export { LabelledRule } from './LabelledRule';
 export { MenuSheet } from './MenuSheet';
+export { PageIntro } from './PageIntro';
 export { Photo, prefetchPhotos } from './Photo';
 export { PhotoSourceSheet } from './PhotoSourceSheet';
 export { PhotoViewer } from './PhotoViewer';

@@ -44,7 +44,10 @@ export const coreRoutes = {
     reports: [],
     meta: {
       signInMethods: ['email', 'phone'],
-      smsCountries: ['DE', 'AT', 'IT'],
+      smsCountries: [
+        { code: 'DE', name: 'Germany', callingCode: '49' },
+        { code: 'IT', name: 'Italy', callingCode: '39' },
+      ],
       operatorEmail: 'team@amikina.test',
       privacyPolicyUrl: 'https://amikina.test/privacy',
       termsUrl: 'https://amikina.test/terms',
