@@ -10,8 +10,8 @@ import {
   selectModeratedMembers,
 } from './memberLists.js';
 
-const GROUPS_PER_PAGE = 15;
-const MAX_REPORTS_PER_GROUP = 20;
+export const GROUPS_PER_PAGE = 15;
+export const MAX_REPORTS_PER_GROUP = 20;
 
 const DELETED_MEMBER = {
   firstName: DELETED_MEMBER_NAME,
