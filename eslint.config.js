@@ -116,6 +116,7 @@ export default [
     files: ['{console,dev,e2e,bench}/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   {
     files: PRODUCT_FILES,
     rules: {

@@ -1,3 +1,4 @@
+import { isSupportedCountry } from 'libphonenumber-js/max';
 import { string } from 'yup';
 import {
   defineIntegerSetting,
@@ -29,11 +30,15 @@ export const smsSettings = {
   SMS_BODY: string().default('{"to":"{to}","text":"{text}"}'),
   SMS_BODY_FORMAT: string().oneOf(Object.keys(BODY_FORMATS)).default('json'),
   SMS_SUCCESS_TEXT: string().default(''),
-  SMS_COUNTRIES: defineListSetting(string().uppercase().length(2)).default([
-    'DE',
-    'AT',
-    'CH',
-  ]),
+  SMS_COUNTRIES: defineListSetting(
+    string()
+      .uppercase()
+      .test(
+        'country',
+        'SMS_COUNTRIES must list two-letter country codes',
+        code => isSupportedCountry(code),
+      ),
+  ).default(['DE', 'AT', 'CH']),
   SMS_DAILY_LIMIT: defineIntegerSetting().min(1).default(1000),
 };
 

@@ -1,5 +1,8 @@
 import { memberMailJob } from '../jobs/mail.js';
+import { erasureJob, erasureRetryJob } from './account/deletion.js';
+import { privacyRoutes } from './account/privacyRoutes.js';
 import { accountRoutes } from './account/routes.js';
+import { supportMailJob } from './account/support.js';
 import { chatRoutes } from './chat/routes.js';
 import { chatSocketHandlers } from './chat/socketHandlers.js';
 import { cheerRoutes } from './cheers/routes.js';
@@ -29,6 +32,7 @@ export const routePlugins = [
   cityRoutes,
   photoRoutes,
   accountRoutes,
+  privacyRoutes,
   safetyRoutes,
   discoverRoutes,
   cheerRoutes,
@@ -45,6 +49,9 @@ export const socketHandlers = [...chatSocketHandlers, ...meetingSocketHandlers];
 
 export const jobDefinitions = [
   memberMailJob,
+  supportMailJob,
+  erasureJob,
+  erasureRetryJob,
   photoSweepJob,
   signInSweepJob,
   ...discoverJobs,

@@ -1,6 +1,7 @@
 import { COMMUNITY_RULES_VERSION } from '@amikina/rules/profile';
 import { UNAVAILABLE } from '@amikina/rules/refusals';
 import { sql } from 'kysely';
+import { getCountryCallingCode } from 'libphonenumber-js/max';
 import { ACCESS_OPEN } from '../access/viewer.js';
 import { Refusal } from '../Refusal.js';
 import {
@@ -16,16 +17,26 @@ const PROBE_CONFIG = { access: ACCESS_OPEN, rateLimit: false };
 
 const metaReply = describeObject({
   signInMethods: describeArray(STRING),
-  smsCountries: describeArray(STRING),
+  smsCountries: describeArray(
+    describeObject({ code: STRING, name: STRING, callingCode: STRING }),
+  ),
   operatorEmail: STRING,
   privacyPolicyUrl: describeNullable(STRING),
   termsUrl: describeNullable(STRING),
   rulesVersion: INTEGER,
 });
 
+const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+
+const presentCountry = code => ({
+  code,
+  name: COUNTRY_NAMES.of(code),
+  callingCode: getCountryCallingCode(code),
+});
+
 const presentMeta = ({ config, smsSender }) => ({
   signInMethods: smsSender ? ['email', 'phone'] : ['email'],
-  smsCountries: smsSender ? config.SMS_COUNTRIES : [],
+  smsCountries: smsSender ? config.SMS_COUNTRIES.map(presentCountry) : [],
   operatorEmail: config.OPERATOR_EMAIL,
   privacyPolicyUrl: config.PRIVACY_POLICY_URL ?? null,
   termsUrl: config.TERMS_URL ?? null,

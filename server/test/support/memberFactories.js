@@ -108,3 +108,16 @@ export const getViewer = (context, member) =>
     { memberId: member.id, sessionId: member.sessionId },
     ACCESS_ACCOUNT,
   );
+
+/** A valid body for POST /me, with a new photo of `account`. */
+export const buildProfileBody = async (context, account) => ({
+  firstName: 'Mia',
+  birthDate: '1997-03-15',
+  cityId: CITY_IDS.munich,
+  interests: ['yoga'],
+  isMum: false,
+  bio: 'New in town.',
+  photoIds: [(await createPhoto(context, account)).id],
+  confirmsWoman: true,
+  acceptsRules: true,
+});

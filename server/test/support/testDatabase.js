@@ -48,7 +48,7 @@ const hashSchemaSources = () => {
   return hash.digest('hex').slice(0, 10);
 };
 
-const hasDatabase = async (admin, name) =>
+export const hasDatabase = async (admin, name) =>
   (await admin.query('select from pg_database where datname = $1', [name]))
     .rowCount > 0;
 

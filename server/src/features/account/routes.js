@@ -1,11 +1,27 @@
+import { supportRequestSchema } from '@amikina/rules/account';
 import { newProfileSchema, profileChangesSchema } from '@amikina/rules/profile';
 import {
   ACCESS_ACCOUNT,
   ACCESS_APPLICANT,
   ACCESS_MEMBER,
 } from '../../access/viewer.js';
+import { describeObject, INSTANT, STRING } from '../../http/replySchemas.js';
 import { createProfile, updateProfile } from '../members/actions.js';
 import { getMe, meReply } from './me.js';
+import { createSupportRequest } from './support.js';
+
+const SUPPORT_LIMIT = {
+  name: 'supportRequests',
+  maxCount: 20,
+  windowSeconds: 3600,
+};
+
+const supportRequestReply = describeObject({
+  id: STRING,
+  subject: STRING,
+  body: STRING,
+  createdAt: INSTANT,
+});
 
 export const accountRoutes = async (app, { context }) => {
   app.get('/me', {
@@ -38,5 +54,16 @@ export const accountRoutes = async (app, { context }) => {
       await updateProfile(context, viewer, body);
       return getMe(context, viewer.id);
     },
+  });
+
+  app.post('/support-requests', {
+    config: { access: ACCESS_MEMBER, rateLimit: SUPPORT_LIMIT },
+    schema: {
+      summary: 'Write to the operator',
+      body: supportRequestSchema,
+      response: { 200: supportRequestReply },
+    },
+    handler: ({ viewer, body }) =>
+      createSupportRequest(context, viewer.id, body),
   });
 };

@@ -18,9 +18,14 @@ export const computeDistanceKm = (fromAlias, toAlias) => {
 
 /**
  * Subquery of `{ id, distanceKm }` for the cities within `radiusKm` (inclusive)
- * of the city `centerCityId`. Both parameters take values or expressions.
+ * of the city `centerCityId`. Both take values or expressions. `cityTable` may
+ * name a subset of the cities that has `id`, `lat` and `lon`.
  */
-export const selectCitiesInRange = (centerCityId, radiusKm) => {
+export const selectCitiesInRange = (
+  centerCityId,
+  radiusKm,
+  cityTable = 'cities',
+) => {
   const distanceKm = computeDistanceKm('center', 'nearby');
   // The bounding box is 1% too large, so that only `distanceKm` decides.
   const latSpan = sql`(${radiusKm}::float8 * ${sql.lit(1.01 / KM_PER_LATITUDE_DEGREE)})`;
@@ -36,7 +41,7 @@ export const selectCitiesInRange = (centerCityId, radiusKm) => {
         .limit(sql.lit(1))
         .as('center'),
     )
-    .innerJoin('cities as nearby', join =>
+    .innerJoin(`${cityTable} as nearby`, join =>
       join
         .on(
           sql`nearby.lat between center.lat - center.lat_span and center.lat + center.lat_span`,
