@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, Text } from '../../../components/common';
+import { palette, spacing } from '../../../constants/theme';
+import { useIsOffline } from '../../../store/runtimeContext';
+import { useShopStore } from '../store/shopStore';
+
+/** `offer` is undefined while the prices load. */
+export const CheckoutBar = ({ offer }) => {
+  const isOffline = useIsOffline();
+  const operation = useShopStore(state => state.operation);
+  const buyProduct = useShopStore(state => state.buyProduct);
+
+  return (
+    <View style={styles.bar}>
+      <Button
+        tone="headline"
+        label={
+          offer ? `Buy ${offer.name} for ${offer.priceText}` : 'Loading prices'
+        }
+        isBusy={!offer || operation === 'buying'}
+        isDisabled={isOffline || operation === 'restoring'}
+        onPress={() => buyProduct(offer.product)}
+      />
+      <Text variant="caption" color="inkFaint" align="center">
+        {isOffline
+          ? 'You can buy once you’re back online.'
+          : 'Paid once. No subscription, nothing to cancel.'}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+    backgroundColor: palette.page,
+  },
+});
