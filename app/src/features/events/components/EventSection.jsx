@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+
+export const EventSection = ({ icon, title, style, children }) => (
+  <View style={[styles.section, style]}>
+    <View style={styles.heading}>
+      <Icon name={icon} size={18} />
+      <Text isHeading weight="bold" style={styles.title}>
+        {title}
+      </Text>
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});
