@@ -52,11 +52,9 @@ const configSchema = object({
   ...clusterSettings,
 });
 
-export class ConfigError extends Error {}
-
 /**
  * Returns the validated settings in `env`, keyed by variable name. An empty
- * variable counts as unset. Throws a ConfigError that names each bad setting.
+ * variable counts as unset. Throws an error that names each bad setting.
  */
 export const readConfig = env => {
   const entries = Object.keys(configSchema.fields).map(name => [
@@ -68,6 +66,6 @@ export const readConfig = env => {
       abortEarly: false,
     });
   } catch (error) {
-    throw new ConfigError(`Invalid settings: ${error.errors.join('; ')}`);
+    throw new Error(`Invalid settings: ${error.errors.join('; ')}`);
   }
 };

@@ -11,7 +11,7 @@ import {
   UNVERIFIED,
 } from '@amikina/rules/refusals';
 import { expressionBuilder, sql } from 'kysely';
-import { definePreparedQuery } from '../database/preparedQuery.js';
+import { defineBatchedLookup } from '../database/batchedLookup.js';
 import { Refusal } from '../Refusal.js';
 
 /** No sign-in. */
@@ -43,7 +43,7 @@ export const selectOwnedEntitlements = memberId =>
     .where('entitlements.memberId', '=', memberId)
     .where('entitlements.revokedAt', 'is', null);
 
-const fetchViewerRows = definePreparedQuery('viewer', (db, param) =>
+const findViewerRow = defineBatchedLookup('viewer', (db, sessionId) =>
   db
     .selectFrom('sessions')
     .leftJoin('members', 'members.id', 'sessions.accountId')
@@ -61,7 +61,7 @@ const fetchViewerRows = definePreparedQuery('viewer', (db, param) =>
         'products',
       ),
     ])
-    .where('sessions.id', '=', param('sessionId', 'uuid')),
+    .where('sessions.id', '=', sessionId),
 );
 
 const assertAccess = (status, access) => {
@@ -87,7 +87,7 @@ const assertAccess = (status, access) => {
  * meets the `access` level. `status` is null before onboarding.
  */
 export const loadViewer = async (context, { memberId, sessionId }, access) => {
-  const [row] = await fetchViewerRows(context, { sessionId });
+  const row = await findViewerRow(context, sessionId);
   if (!row || row.status === STATUS_DELETED) {
     throw new Refusal(UNAUTHORIZED);
   }

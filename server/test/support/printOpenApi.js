@@ -4,11 +4,7 @@ import { readConfig } from '../../src/config.js';
 import { createServices } from '../../src/createServices.js';
 import { TEST_SETTINGS } from './testSettings.js';
 
-const config = readConfig({
-  ...TEST_SETTINGS,
-  DATABASE_URL: 'postgres://unused',
-  PHOTO_DIR: 'unused',
-});
+const config = readConfig(TEST_SETTINGS);
 const app = await buildServer(createServices(config));
 await app.ready();
 console.log(JSON.stringify(app.swagger()));

@@ -3,7 +3,7 @@ import { PROFILE_REQUIRED } from '@amikina/rules/refusals';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectOwnedEntitlements } from '../../access/viewer.js';
-import { definePreparedQuery } from '../../database/preparedQuery.js';
+import { defineBatchedLookup } from '../../database/batchedLookup.js';
 import {
   BOOLEAN,
   describeArray,
@@ -48,7 +48,7 @@ export const meReply = describeObject({
   createdAt: INSTANT,
 });
 
-const fetchMeRows = definePreparedQuery('me', (db, param) =>
+const findMeRow = defineBatchedLookup('me', (db, memberId) =>
   db
     .selectFrom('members')
     .innerJoin('accounts', 'accounts.id', 'members.id')
@@ -72,12 +72,12 @@ const fetchMeRows = definePreparedQuery('me', (db, param) =>
           .orderBy('purchasedAt'),
       ).as('entitlements'),
     ])
-    .where('members.id', '=', param('memberId', 'uuid')),
+    .where('members.id', '=', memberId),
 );
 
 /** Returns the member's own profile as a `meReply`. */
 export const getMe = async (context, memberId) => {
-  const [row] = await fetchMeRows(context, { memberId });
+  const row = await findMeRow(context, memberId);
   if (!row) {
     throw new Refusal(PROFILE_REQUIRED);
   }
