@@ -1,11 +1,11 @@
 const { dirname } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const config = getDefaultConfig(__dirname);
-
-// Fonts live in the hoisted node_modules. An asset outside projectRoot gets a
-// path with "..", which neither Metro's server nor a release build resolves.
-config.projectRoot = dirname(__dirname);
-config.transformer.extendsBabelConfigPath = 'app/babel.config.js';
-
-module.exports = config;
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Fonts live in the hoisted node_modules. An asset outside projectRoot gets
+  // a path with "..", which Metro's server does not resolve.
+  projectRoot: dirname(__dirname),
+  transformer: {
+    babelTransformerPath: require.resolve('./metro.transformer.config'),
+  },
+});
