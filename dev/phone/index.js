@@ -4,9 +4,8 @@ import { createDeviceServices } from '../../app/src/device/createDeviceServices.
 import { registerApp } from '../../app/src/device/registerApp.jsx';
 import { createAppStandIns } from '../stand-ins/createAppStandIns.js';
 
-const services = createDeviceServices(
-  process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? 'http://localhost:5173',
-);
+// The address of `npm run dev`. Android reaches it through `adb reverse`.
+const services = createDeviceServices('http://localhost:5173');
 
 registerApp({
   ...services,

@@ -11,10 +11,9 @@ const refreshInForeground = appState => {
 const subscribe = listener => {
   const removeListener = NetInfo.addEventListener(state => {
     // Both fields are null while unknown; the last reported value then stands.
-    if (state.isConnected === false || state.isInternetReachable === false) {
-      listener(false);
-    } else if (state.isInternetReachable) {
-      listener(true);
+    const isOnline = state.isConnected && state.isInternetReachable;
+    if (typeof isOnline === 'boolean') {
+      listener(isOnline);
     }
   });
   const subscription = AppState.addEventListener('change', refreshInForeground);
