@@ -38,7 +38,7 @@ export const palette = {
 
 export const gradients = {
   brand: [palette.accentStrong, palette.plum],
-  photoFade: [palette.transparent, palette.scrimDeep],
+  photoFade: [palette.transparent, palette.scrimStrong, palette.scrimDeep],
 };
 
 export const spacing = {

@@ -54,14 +54,19 @@ const useDebouncedValue = (value, delayMs) => {
 
 /**
  * Searches cities on the server. Until its answer arrives, and while offline,
- * the result is drawn from her recent choices and the cached lists.
+ * the result is drawn from her recent choices and the cached lists. An empty
+ * `text` gives her recent choices and, with `suggestsLargest`, the largest cities.
  */
-export const useCitySearch = text => {
+export const useCitySearch = (text, { suggestsLargest }) => {
   const query = normalizeLine(text).toLowerCase();
   const debouncedQuery = useDebouncedValue(query, CITY_SEARCH_DEBOUNCE_MS);
   const recentCities = useRecentCities(state => state.cities);
   const largest = useCityResults('');
   const results = useCityResults(debouncedQuery);
+
+  if (!query && !suggestsLargest) {
+    return { cities: recentCities, isIdle: true };
+  }
 
   const isCurrent = query === debouncedQuery;
   const hasAnswer = isCurrent && results.hasData;

@@ -132,6 +132,7 @@ describe('onboarding', () => {
 
   const openInterestsStep = async () => {
     const phone = await submitNameStep();
+    await enterText('Search for a city', 'Mun');
     await pressControl(/^Munich/, 'radio');
     await pressControl('Continue with Munich');
     return phone;
@@ -206,7 +207,7 @@ describe('onboarding', () => {
       fireEvent.press(chip);
       await advanceTime();
     }
-    expect(screen.getByText('10 of 10')).toBeOnTheScreen();
+    expect(screen.getByText('10 of 10 chosen')).toBeOnTheScreen();
     expect(screen.getByText(/Remove one to add another/)).toBeOnTheScreen();
   });
 

@@ -154,7 +154,7 @@ export const CafeScene = () => (
       hairStyle="curls"
       top={COLORS.teal}
     />
-    <Rect y={252} width={280} height={48} fill={COLORS.sun} />
+    <Rect y={252} width={280} height={60} fill={COLORS.sun} />
     <Cup transform="translate(96 260) scale(-1 1)" />
     <Cup transform="translate(184 260)" />
   </Scene>

@@ -10,6 +10,16 @@ import { EmptyState, ErrorState, LoadingState } from './States';
 import { TextField } from './TextField';
 
 const NoCities = ({ search }) => {
+  if (search.isIdle) {
+    return (
+      <EmptyState
+        isInline
+        icon="location"
+        title="Type the first few letters"
+        hint="Small towns are in the list too."
+      />
+    );
+  }
   if (search.error) {
     return (
       <ErrorState isInline error={search.error} onRetry={search.refresh} />
@@ -27,9 +37,14 @@ const NoCities = ({ search }) => {
   );
 };
 
-export const CitySearch = ({ selectedId, onSelect, style }) => {
+export const CitySearch = ({
+  selectedId,
+  suggestsLargest = true,
+  onSelect,
+  style,
+}) => {
   const [text, setText] = useState('');
-  const search = useCitySearch(text);
+  const search = useCitySearch(text, { suggestsLargest });
   const rememberCity = useRecentCities(state => state.rememberCity);
 
   const handleSelect = city => {

@@ -20,10 +20,24 @@ export const FieldError = ({ message, style }) => {
   );
 };
 
-/** Shows a `useAppForm` submit failure that belongs to no field. */
-export const FormError = ({ control, style }) => {
-  const { errors } = useFormState({ control });
-  return <FieldError message={errors.root?.submit?.message} style={style} />;
+/**
+ * Shows a `useAppForm` submit failure that belongs to no field. With
+ * `summarizesFields` it also points to field errors, which a long form may
+ * have scrolled out of view.
+ */
+export const FormError = ({ control, summarizesFields, style }) => {
+  const { errors, isSubmitted } = useFormState({ control });
+  const { root, ...fieldErrors } = errors;
+  const showsSummary =
+    summarizesFields && isSubmitted && Object.keys(fieldErrors).length > 0;
+  return (
+    <FieldError
+      message={
+        showsSummary ? 'Please check the marked fields.' : root?.submit?.message
+      }
+      style={style}
+    />
+  );
 };
 
 const styles = StyleSheet.create({

@@ -14,6 +14,7 @@ export const MenuSheet = ({ title = 'Options', items, isVisible, onClose }) => (
     {items.filter(Boolean).map(item => (
       <SettingRow
         key={item.label}
+        trailingIcon={null}
         {...item}
         onPress={() => {
           onClose();

@@ -54,7 +54,7 @@ export const SettingRow = ({
         {value}
       </Text>
     )}
-    <Icon name={trailingIcon} size={18} color="inkFaint" />
+    {trailingIcon && <Icon name={trailingIcon} size={18} color="inkFaint" />}
   </Touchable>
 );
 

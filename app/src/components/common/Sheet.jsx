@@ -86,6 +86,8 @@ const SheetLayer = ({
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           // Only the handle drags, so sliders and lists inside keep their gestures.
           enableContentPanningGesture={false}
           animationConfigs={ANIMATION_CONFIG}

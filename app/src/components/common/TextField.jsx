@@ -33,6 +33,7 @@ export const TextField = ({
       value={value}
       error={Boolean(error)}
       maxFontSizeMultiplier={2}
+      style={!inputProps.multiline && styles.singleLine}
       outlineStyle={styles.outline}
       contentStyle={inputProps.multiline && styles.multiline}
       {...inputProps}
@@ -71,6 +72,7 @@ export const FormTextField = ({ control, name, ...fieldProps }) => {
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
+  singleLine: { height: 54 },
   multiline: { minHeight: 120 },
   footer: {
     flexDirection: 'row',

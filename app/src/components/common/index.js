@@ -22,6 +22,7 @@ export { PhotoViewer } from './PhotoViewer';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScrollScreen } from './Screen';
+export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { ChoiceRow, TickRow } from './SelectionRows';
 export { SettingRow, SwitchRow } from './SettingRows';

@@ -9,7 +9,6 @@ import {
   Banner,
   BarHeader,
   Button,
-  FieldError,
   FormError,
   FormTextField,
   ResourceView,
@@ -49,19 +48,13 @@ const EventForm = ({ event }) => {
       navigation.replace('EventDetail', { eventId: savedEvent.id });
     }
   });
-  const hasFieldErrors = Object.keys(formState.errors).some(
-    name => name !== 'root',
-  );
 
   return (
     <ScrollScreen
       header={<BarHeader title={event ? 'Edit event' : 'New event'} />}
       footer={
         <>
-          {hasFieldErrors && (
-            <FieldError message="Please check the marked fields." />
-          )}
-          <FormError control={control} />
+          <FormError control={control} summarizesFields />
           <Button
             label={event ? 'Save changes' : 'Publish event'}
             isBusy={formState.isSubmitting}

@@ -22,8 +22,8 @@ export const InterestList = ({ interests }) => (
 );
 
 export const InterestCount = ({ control }) => (
-  <Text variant="small" weight="bold" color="accentStrong">
-    {`${useWatch({ control, name: 'interests' }).length} of ${MAX_INTEREST_COUNT}`}
+  <Text variant="small" weight="bold" color="accentStrong" align="center">
+    {`${useWatch({ control, name: 'interests' }).length} of ${MAX_INTEREST_COUNT} chosen`}
   </Text>
 );
 

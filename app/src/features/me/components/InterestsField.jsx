@@ -26,8 +26,12 @@ export const InterestsField = ({ control }) => {
       <Sheet
         isVisible={isPicking}
         title="Interests"
-        headerAction={<InterestCount control={control} />}
-        footer={<Button label="Done" onPress={handleClose} />}
+        footer={
+          <>
+            <InterestCount control={control} />
+            <Button label="Done" onPress={handleClose} />
+          </>
+        }
         onClose={handleClose}
       >
         <InterestPicker control={control} />

@@ -35,7 +35,7 @@ export const OwnProfileCard = ({ onEdit }) => {
       >
         <Photo
           photo={photos[0]}
-          contentPosition={{ top: '30%' }}
+          contentPosition={{ top: '40%' }}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.badges}>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
     ...shadows.card,
   },
-  cover: { minHeight: 260, justifyContent: 'space-between' },
+  cover: { minHeight: 300, justifyContent: 'space-between' },
   badges: {
     flexDirection: 'row',
     justifyContent: 'space-between',

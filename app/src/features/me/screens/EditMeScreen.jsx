@@ -3,7 +3,6 @@ import {
   BarHeader,
   Button,
   CityField,
-  FieldError,
   FormError,
   ScrollScreen,
   UnsavedChangesGuard,
@@ -54,20 +53,13 @@ export const EditMeScreen = ({ navigation }) => {
       }
     },
   });
-  // The invalid field may be scrolled out of view.
-  const hasFieldErrors =
-    formState.isSubmitted &&
-    Object.keys(formState.errors).some(name => name !== 'root');
 
   return (
     <ScrollScreen
       header={<BarHeader title="Edit profile" />}
       footer={
         <>
-          {hasFieldErrors && (
-            <FieldError message="Please check the marked fields." />
-          )}
-          <FormError control={control} />
+          <FormError control={control} summarizesFields />
           <Button
             label="Save"
             isBusy={formState.isSubmitting}

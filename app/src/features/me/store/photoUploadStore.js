@@ -2,7 +2,7 @@ import { uploadPhoto } from '../../../services/photosApi';
 import { defineStore } from '../../../store/defineStore';
 
 /**
- * Uploads profile photos as soon as they are picked. A photo is either a server
+ * Uploads a form's photos as soon as they are picked. A photo is either a server
  * photo (with an `id`) or a local file (with a `uri`). `uploads` maps a local
  * `uri` to `{ status: 'uploading' | 'uploaded' | 'failed', progress }`.
  */
@@ -62,7 +62,7 @@ export const usePhotoUploadStore = defineStore(session => (set, get) => {
         await save(await Promise.all(photos.map(resolvePhotoId)));
       } catch (error) {
         // The server deletes uploads that stay unattached; the next save repeats them.
-        if (error.fields?.photoIds) {
+        if (error.fields?.photoIds || error.fields?.photoId) {
           photoIdPromises.clear();
         }
         throw error;

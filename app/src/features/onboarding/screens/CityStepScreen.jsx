@@ -39,7 +39,11 @@ export const CityStepScreen = ({ navigation }) => {
           text="We’ll show you women nearby, without ever using your phone’s location."
         />
       )}
-      <CitySearch selectedId={field.value?.id} onSelect={field.onChange} />
+      <CitySearch
+        suggestsLargest={false}
+        selectedId={field.value?.id}
+        onSelect={field.onChange}
+      />
     </OnboardingStep>
   );
 };

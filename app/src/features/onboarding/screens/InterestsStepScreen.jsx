@@ -14,8 +14,12 @@ export const InterestsStepScreen = ({ navigation }) => {
   );
   return (
     <OnboardingStep
-      headerAction={<InterestCount control={control} />}
-      footer={<Button label="Continue" onPress={submit} />}
+      footer={
+        <>
+          <InterestCount control={control} />
+          <Button label="Continue" onPress={submit} />
+        </>
+      }
     >
       <PageIntro
         title="Your interests"

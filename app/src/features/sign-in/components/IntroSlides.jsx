@@ -28,8 +28,10 @@ const SLIDES = [
 ];
 
 const SLIDE_ASPECT_RATIO = 0.85;
+const MIN_SLIDE_HEIGHT = 160;
 const MAX_WIDTH_SHARE = 0.74;
-const MAX_HEIGHT_SHARE = 0.42;
+// The height of everything else on the screen.
+const RESERVED_HEIGHT = 364;
 
 const renderSlide = ({ item: { Scene } }) => (
   <View style={styles.slide}>
@@ -42,7 +44,7 @@ export const IntroSlides = () => {
   const carouselRef = useRef(null);
   const [currentIndex, setCurrentIndex] = useState(0);
   const slideHeight = Math.min(
-    height * MAX_HEIGHT_SHARE,
+    Math.max(height - RESERVED_HEIGHT, MIN_SLIDE_HEIGHT),
     (width * MAX_WIDTH_SHARE) / SLIDE_ASPECT_RATIO,
   );
 
