@@ -1,0 +1,74 @@
+import { useEffect, useRef } from 'react';
+import { Button, FormError, Sheet } from '../../../components/common';
+import { buildFormValues, useSuggestionForm } from '../store/useSuggestionForm';
+import { FormSection } from './FormSection';
+import { MeetingNote } from './MeetingNote';
+import { PlaceField } from './PlaceField';
+import { TimesField } from './TimesField';
+
+/**
+ * Composes a suggestion, or a counter to `replacedSuggestion`, and passes it to
+ * `onSubmit`. Closing the sheet keeps the draft until it is opened for another one.
+ */
+export const MeetingSheet = ({
+  isVisible,
+  conversation,
+  replacedSuggestion,
+  onSubmit,
+  onClose,
+}) => {
+  const replacesId = replacedSuggestion?.id;
+  const initialPlace = replacedSuggestion?.place;
+  const draftKey = replacesId ?? conversation.id;
+  const draftKeyRef = useRef(null);
+
+  const { control, formState, reset, setFocus, submit, today, zoneLabel } =
+    useSuggestionForm(async suggestion => {
+      await onSubmit({ ...suggestion, replacesId });
+      draftKeyRef.current = null;
+      onClose();
+    });
+
+  useEffect(() => {
+    if (isVisible && draftKeyRef.current !== draftKey) {
+      draftKeyRef.current = draftKey;
+      reset(buildFormValues(initialPlace));
+    }
+  }, [isVisible, draftKey, initialPlace, reset]);
+
+  // The text field comes first, so that it stays visible above the keyboard.
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={replacesId ? 'Suggest another time' : 'Suggest meeting'}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label="Send suggestion"
+            isBusy={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormSection title="Where" hint="Somewhere public that you’d both enjoy.">
+        <PlaceField
+          control={control}
+          sharedInterests={conversation.sharedInterests}
+          onKindSelected={() => setFocus('place')}
+        />
+      </FormSection>
+      <FormSection title="When" hint="Offer up to three times. She picks one.">
+        <TimesField control={control} today={today} />
+        {zoneLabel && (
+          <MeetingNote
+            icon="globe-outline"
+            text={`Times are in ${zoneLabel}.`}
+          />
+        )}
+      </FormSection>
+    </Sheet>
+  );
+};
