@@ -13,6 +13,7 @@ export function createPushAppStandIns(services, { deviceId }) {
     adapter: services.httpAdapter,
   });
   const handlers = new Set();
+  let pollTimer;
 
   const deliverMessage = message =>
     handlers.forEach(handler => handler(message));
@@ -35,10 +36,13 @@ export function createPushAppStandIns(services, { deviceId }) {
 
     onMessage(handler) {
       handlers.add(handler);
-      const timer = setInterval(collectMessages, POLL_INTERVAL_MS);
+      pollTimer ??= setInterval(collectMessages, POLL_INTERVAL_MS);
       return () => {
         handlers.delete(handler);
-        clearInterval(timer);
+        if (handlers.size === 0) {
+          clearInterval(pollTimer);
+          pollTimer = undefined;
+        }
       };
     },
 

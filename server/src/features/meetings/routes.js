@@ -5,7 +5,12 @@ import {
   pageQuerySchema,
 } from '@amikina/rules/fields';
 import { acceptMeetingSchema } from '@amikina/rules/meetings';
-import { ACCESS_MEMBER, ACCESS_OPEN } from '../../access/viewer.js';
+import {
+  ACCESS_MEMBER,
+  ACCESS_OPEN,
+  ACCESS_VERIFIED,
+  loadViewer,
+} from '../../access/viewer.js';
 import {
   describeObject,
   describePage,
@@ -13,8 +18,13 @@ import {
   STRING,
 } from '../../http/replySchemas.js';
 import { memberSummaryReply } from '../members/replies.js';
+import { createAccessTokenReader } from '../sign-in/accessTokens.js';
 import { listAgreedMeetings } from './agreedMeetings.js';
-import { createCalendarLink, renderCalendarFile } from './calendar.js';
+import {
+  CALENDAR_TOKEN_PURPOSE,
+  createCalendarLink,
+  renderCalendarFile,
+} from './calendar.js';
 import { meetingReply } from './replies.js';
 import { acceptMeeting, cancelMeeting, declineMeeting } from './responses.js';
 
@@ -28,15 +38,16 @@ const agreedMeetingPageReply = describeObject({
   utcOffsetMinutes: INTEGER,
 });
 
-const linkParameterField = defineText({ maxLength: 100 }).default('');
-
 const calendarQuerySchema = defineObject({
-  memberId: linkParameterField,
-  expires: linkParameterField,
-  signature: linkParameterField,
+  token: defineText({ maxLength: 500 }),
 });
 
 export const meetingRoutes = async (app, { context }) => {
+  const readCalendarToken = createAccessTokenReader(
+    context,
+    CALENDAR_TOKEN_PURPOSE,
+  );
+
   app.get('/meetings', {
     config: { access: ACCESS_MEMBER },
     schema: {
@@ -84,7 +95,7 @@ export const meetingRoutes = async (app, { context }) => {
       response: { 200: describeObject({ url: STRING }) },
     },
     handler: ({ viewer, params }) =>
-      createCalendarLink(context, viewer.id, params.id),
+      createCalendarLink(context, viewer, params.id),
   });
 
   app.get('/meetings/:id/calendar.ics', {
@@ -97,7 +108,9 @@ export const meetingRoutes = async (app, { context }) => {
       response: { 200: STRING },
     },
     handler: async ({ params, query }, reply) => {
-      const file = await renderCalendarFile(context, { ...params, ...query });
+      const session = readCalendarToken(query.token);
+      const viewer = await loadViewer(context, session, ACCESS_VERIFIED);
+      const file = await renderCalendarFile(context, viewer, params.id);
       return reply
         .type('text/calendar; charset=utf-8')
         .header('content-disposition', 'inline; filename="amikina-meeting.ics"')
