@@ -1,4 +1,5 @@
 import { DELETION_CONFIRMATION, deletionSchema } from '@amikina/rules/account';
+import { PROFILE_REQUIRED } from '@amikina/rules/refusals';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { CenteredPage } from '../common/CenteredPage.jsx';
@@ -7,8 +8,22 @@ import { CodeSignIn } from '../common/CodeSignIn.jsx';
 import { Field } from '../common/Field.jsx';
 import { Form } from '../common/Form.jsx';
 
+// Any address can sign in, so a mistaken one must not pass for her real account.
+async function loadAccount({ accessToken }) {
+  const headers = { authorization: `Bearer ${accessToken}` };
+  try {
+    const { firstName } = await client.get('/me', { headers });
+    return { headers, firstName };
+  } catch (error) {
+    if (error.code !== PROFILE_REQUIRED.code) {
+      throw error;
+    }
+    return { headers, firstName: null };
+  }
+}
+
 export const DeletionPage = () => {
-  const [accessToken, setAccessToken] = useState(null);
+  const [account, setAccount] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const { data: meta } = useQuery({
     queryKey: ['/meta'],
@@ -16,9 +31,7 @@ export const DeletionPage = () => {
   });
 
   const handleDelete = async values => {
-    await client.post('/me/deletion', values, {
-      headers: { authorization: `Bearer ${accessToken}` },
-    });
+    await client.post('/me/deletion', values, { headers: account.headers });
     setIsDeleted(true);
   };
 
@@ -46,7 +59,7 @@ export const DeletionPage = () => {
           first.
         </li>
       </ul>
-      {accessToken ? (
+      {account ? (
         <Form
           schema={deletionSchema}
           defaultValues={{ confirm: '' }}
@@ -54,10 +67,15 @@ export const DeletionPage = () => {
           submitTone="danger"
           secondaryAction={{
             label: 'Cancel',
-            onClick: () => setAccessToken(null),
+            onClick: () => setAccount(null),
           }}
           onSubmit={handleDelete}
         >
+          <p>
+            {account.firstName
+              ? `You are signed in as ${account.firstName}.`
+              : 'There is no profile for this address, so only the address itself will be deleted. If you signed up with another one, cancel and use that.'}
+          </p>
           <Field
             name="confirm"
             label={`Type ${DELETION_CONFIRMATION} to confirm`}
@@ -73,7 +91,7 @@ export const DeletionPage = () => {
           describeDelivery={address =>
             `To check that it’s you, we sent a code to ${address}.`
           }
-          onSignedIn={tokens => setAccessToken(tokens.accessToken)}
+          onSignedIn={async tokens => setAccount(await loadAccount(tokens))}
         />
       )}
       {meta && (
