@@ -8,7 +8,7 @@ import { seedMeetings } from './meetings.js';
 import { seedModeration } from './moderation.js';
 import { seedMums } from './mums.js';
 import { PERSONAS } from './personas.js';
-import { storeDemoPhoto } from './pictures/demoPhotos.js';
+import { storeDemoPhotos } from './pictures/demoPhotos.js';
 import { LANDSCAPE_SIZE } from './pictures/drawPicture.js';
 import { seedPurchases } from './purchases.js';
 
@@ -22,6 +22,9 @@ const FEATURE_SEEDERS = [
   seedModeration,
 ];
 
+// Bounds the wait for a pooled connection, which has a timeout.
+const MEMBER_BATCH_SIZE = 20;
+
 async function seedCommunity(context) {
   const townIds = await findTownIds(context);
   const personas = {};
@@ -33,11 +36,16 @@ async function seedCommunity(context) {
       photoCount: 4,
     });
   }
-  const members = await Promise.all(
-    generateProfiles().map(profile =>
-      seedMember(context, { ...profile, cityId: townIds[profile.town] }),
-    ),
-  );
+  const members = [];
+  const profiles = generateProfiles();
+  while (profiles.length > 0) {
+    const batch = profiles
+      .splice(0, MEMBER_BATCH_SIZE)
+      .map(profile =>
+        seedMember(context, { ...profile, cityId: townIds[profile.town] }),
+      );
+    members.push(...(await Promise.all(batch)));
+  }
 
   const availableMembers = new Set(members);
   let scenePhotoCount = 0;
@@ -70,12 +78,12 @@ async function seedCommunity(context) {
     },
 
     /** Resolves to the id of an unattached upload. */
-    createScenePhoto: (ownerId, scene) =>
-      storeDemoPhoto(context, ownerId, {
-        ...LANDSCAPE_SIZE,
-        scene,
-        seed: scenePhotoCount++,
-      }),
+    async createScenePhoto(ownerId, scene) {
+      const [photoId] = await storeDemoPhotos(context, ownerId, [
+        { ...LANDSCAPE_SIZE, scene, seed: scenePhotoCount++ },
+      ]);
+      return photoId;
+    },
   };
 }
 

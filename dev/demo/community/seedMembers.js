@@ -7,7 +7,7 @@ import {
   updateMember,
 } from '../../../server/src/features/members/actions.js';
 import { createRandom } from '../createRandom.js';
-import { storeDemoPhoto } from '../pictures/demoPhotos.js';
+import { storeDemoPhotos } from '../pictures/demoPhotos.js';
 import { PORTRAIT_SIZE, SCENE_NAMES } from '../pictures/drawPicture.js';
 import { AREAS } from './generateProfiles.js';
 
@@ -54,17 +54,16 @@ function storePortraits(context, ownerId, profile, random) {
     ...interests.map(key => SCENE_BY_INTEREST[key]).filter(Boolean),
     ...random.pickSeveral(SCENE_NAMES, photoCount),
   ]);
-  return Promise.all(
-    [...scenes].slice(0, photoCount).map((scene, index) => {
-      const isScenery = profile.hasOnlyScenery || index === SCENERY_PHOTO_INDEX;
-      return storeDemoPhoto(context, ownerId, {
-        ...PORTRAIT_SIZE,
-        seed: `${firstName}:${index}`,
-        scene,
-        person: isScenery ? undefined : { seed: firstName, age },
-      });
-    }),
-  );
+  const pictures = [...scenes].slice(0, photoCount).map((scene, index) => {
+    const isScenery = profile.hasOnlyScenery || index === SCENERY_PHOTO_INDEX;
+    return {
+      ...PORTRAIT_SIZE,
+      seed: `${firstName}:${index}`,
+      scene,
+      person: isScenery ? undefined : { seed: firstName, age },
+    };
+  });
+  return storeDemoPhotos(context, ownerId, pictures);
 }
 
 /** Creates the account, photos and profile that `profile` describes. */

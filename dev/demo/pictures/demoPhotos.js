@@ -41,37 +41,38 @@ export async function createDemoPhotoStore(pool) {
   };
 }
 
-/** Stores `picture` (the argument of `drawPicture`) as an upload of `ownerId` and returns its id. */
-export async function storeDemoPhoto(context, ownerId, picture) {
-  const id = randomUUID();
-  const { width, height } = picture;
+function drawEachSize(picture) {
   const svg = drawPicture(picture);
   const thumbnailSvg = drawPicture({
     ...picture,
-    width: width * THUMBNAIL_SCALE,
-    height: height * THUMBNAIL_SCALE,
+    width: picture.width * THUMBNAIL_SCALE,
+    height: picture.height * THUMBNAIL_SCALE,
   });
-  const colorGrid = await sharp(drawPicture({ ...picture, ...COLOR_GRID }))
+  return PHOTO_SIZES.map(size => (size === 'thumbnail' ? thumbnailSvg : svg));
+}
+
+/** Stores `pictures` (arguments of `drawPicture`) as uploads of `ownerId` and returns their ids. */
+export async function storeDemoPhotos(context, ownerId, pictures) {
+  // Only a main photo is ever blurred, so the others share its grid.
+  const colorGrid = await sharp(drawPicture({ ...pictures[0], ...COLOR_GRID }))
     .removeAlpha()
     .raw()
     .toBuffer();
+  const photos = pictures.map(({ width, height }) => ({
+    id: randomUUID(),
+    ownerId,
+    width,
+    height,
+    colorGrid,
+    state: 'uploaded',
+    createdAt: context.clock.now(),
+  }));
 
-  await context.db
-    .insertInto('photos')
-    .values({
-      id,
-      ownerId,
-      width,
-      height,
-      colorGrid,
-      state: 'uploaded',
-      createdAt: context.clock.now(),
-    })
-    .execute();
-  await writePhotoFiles(
-    context,
-    id,
-    PHOTO_SIZES.map(size => (size === 'thumbnail' ? thumbnailSvg : svg)),
+  await context.db.insertInto('photos').values(photos).execute();
+  await Promise.all(
+    photos.map(({ id }, index) =>
+      writePhotoFiles(context, id, drawEachSize(pictures[index])),
+    ),
   );
-  return id;
+  return photos.map(({ id }) => id);
 }
