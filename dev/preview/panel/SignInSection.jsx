@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MODERATOR_EMAIL, PERSONAS } from '../../demo/personas.js';
-import { signInByEmail } from './demoSignIn.js';
+import { signInAsMember, signInAsModerator } from './demoSignIn.js';
 import { PanelSection } from './PanelSection.jsx';
 
 export const SignInSection = ({ phone, onSignedIn }) => {
@@ -21,14 +21,14 @@ export const SignInSection = ({ phone, onSignedIn }) => {
 
   const handleMemberPress = email =>
     runSignIn(async () => {
-      phone.device.getState().reinstallApp(await signInByEmail('/auth', email));
+      phone.device.getState().reinstallApp(await signInAsMember(email));
       phone.restartApp();
       onSignedIn();
     });
 
   const handleModeratorPress = () =>
     runSignIn(async () => {
-      await signInByEmail('/moderation/auth', MODERATOR_EMAIL);
+      await signInAsModerator(MODERATOR_EMAIL);
       window.open('/console/', 'console');
     });
 

@@ -5,7 +5,7 @@ import { devRoutes } from './devRoutes.js';
  * Signs in as a person would: requests a code, reads it from the inbox and
  * submits it. `authPath` is '/auth' or '/moderation/auth'.
  */
-export async function signInByEmail(authPath, email) {
+async function signInByEmail(authPath, email) {
   const { data: messages } = await devRoutes.get('/inbox');
   await axios.post(`${authPath}/request`, { email });
   const { data: message } = await devRoutes.get('/inbox/code', {
@@ -17,3 +17,12 @@ export async function signInByEmail(authPath, email) {
   });
   return response.data;
 }
+
+/** Resolves to her tokens. */
+export const signInAsMember = email => signInByEmail('/auth', email);
+
+/** Sets the moderator's cookie, unless a valid one is set. */
+export const signInAsModerator = email =>
+  axios
+    .get('/moderation/session')
+    .catch(() => signInByEmail('/moderation/auth', email));

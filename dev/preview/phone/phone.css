@@ -24,6 +24,11 @@ body {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+#root textarea {
+  field-sizing: content;
+}
+
 .system-sheet {
   box-sizing: border-box;
   width: 100%;

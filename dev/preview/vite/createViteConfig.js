@@ -19,7 +19,8 @@ const LIBRARY_OPTIONS = {
 /** `mode` is 'development' for the dev server and 'production' for a build. */
 export function createViteConfig(mode) {
   const define = {
-    __DEV__: JSON.stringify(mode === 'development'),
+    // With __DEV__, Expo opens sockets to Metro, and their pending handshakes block the app's.
+    __DEV__: 'false',
     global: 'globalThis',
     'process.env.EXPO_OS': '"web"',
     'process.env.NODE_ENV': JSON.stringify(mode),
