@@ -30,7 +30,8 @@ async function resizePhoto(photo) {
   context.fillRect(0, 0, width, height);
   context.drawImage(bitmap, 0, 0, width, height);
 
-  const uri = canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+  // The fragment makes each result unique, as a file's path is.
+  const uri = `${canvas.toDataURL('image/jpeg', JPEG_QUALITY)}#${crypto.randomUUID()}`;
   return { uri, width, height, size: (await readBlob(uri)).size };
 }
 
