@@ -6,7 +6,7 @@ import {
   MEETING_PROPOSED,
   MEETING_REPLACED,
 } from '@amikina/rules/meetings';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Button } from '../../../components/common';
 import { palette, radii, spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
@@ -106,11 +106,17 @@ export const MeetingCard = ({
   isOwn,
   conversation,
   onSuggestAnother,
+  onLongPress,
 }) => {
   const now = useCurrentTime();
   const { meetSuggestion } = message;
   return (
-    <View style={styles.card}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={onLongPress}
+      style={styles.card}
+    >
       {meetSuggestion.id ? (
         <SentSuggestion
           // The list recycles rows, so the key resets per-meeting state.
@@ -124,7 +130,7 @@ export const MeetingCard = ({
       ) : (
         <UnsentSuggestion input={meetSuggestion} now={now} />
       )}
-    </View>
+    </Pressable>
   );
 };
 
