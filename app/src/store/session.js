@@ -30,10 +30,18 @@ const startMemberWork = (session, features) => {
   const { socket } = session;
   const syncSocket = () =>
     session.isForeground() ? socket.connect() : socket.disconnect();
+  // A socket on a lost network reports itself connected until its ping times out.
+  const restartSocketOnNetworkLoss = (state, previous) => {
+    if (previous.hasNetwork && !state.hasNetwork) {
+      socket.disconnect();
+      syncSocket();
+    }
+  };
   const cleanups = [
     ...features.map(feature => feature.start?.(session)),
     session.onForegroundChange(syncSocket),
     subscribeToOnline(session.connection, syncSocket),
+    session.connection.subscribe(restartSocketOnNetworkLoss),
     socket.disconnect,
   ];
   syncSocket();

@@ -158,6 +158,19 @@ describe('connection', () => {
     expect(session.connection.getState().isOffline).toBe(false);
   });
 
+  test('waits longer when an outage recurs right after a recovery', async () => {
+    const { api, session } = await startPhone();
+    api.refuseNext('GET /me', SERVER_ERROR);
+    api.refuseNext('GET /me', SERVER_ERROR);
+    await expect(session.client.get('/me')).rejects.toThrow(
+      SERVER_ERROR.message,
+    );
+    await advanceTime(2 * INITIAL_PROBE_DELAY_MS);
+    expect(session.connection.getState().isOffline).toBe(true);
+    await advanceTime(INITIAL_PROBE_DELAY_MS);
+    expect(session.connection.getState().isOffline).toBe(false);
+  });
+
   test('stays online after a refusal', async () => {
     const { api, session } = await startPhone();
     api.refuseNext('GET /me', RATE_LIMITED);

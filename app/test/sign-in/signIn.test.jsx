@@ -1,5 +1,6 @@
 import { INVALID, RATE_LIMITED } from '@amikina/rules/refusals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useDraftStore } from '../../src/features/onboarding/store/draftStore';
 import { CITY_SEARCH_DEBOUNCE_MS } from '../../src/store/cityStore';
 import {
   advanceTime,
@@ -9,6 +10,7 @@ import {
   pickDateTime,
   pressControl,
   renderApp,
+  startSession,
 } from '../support';
 
 const getLastBody = (phone, route) =>
@@ -130,18 +132,20 @@ describe('onboarding', () => {
     return { ...phone, ...app };
   };
 
-  const openInterestsStep = async () => {
-    const phone = await submitNameStep();
-    await enterText('Search for a city', 'Mun');
-    await pressControl(/^Munich/, 'radio');
-    await pressControl('Continue with Munich');
-    return phone;
-  };
-
-  const openPhotosStep = async () => {
-    const phone = await openInterestsStep();
-    await pressControl('Hiking', 'checkbox');
-    await pressControl('Continue');
+  const resumeAtStep = async stepName => {
+    const phone = createTestPhone({ me: null });
+    const { session, stop } = await startSession(phone);
+    const { setStepName, updateDraft } = useDraftStore
+      .getStore(session)
+      .getState();
+    updateDraft({
+      firstName: 'Zoë',
+      birthDate: '1997-03-15',
+      city: buildCity(),
+    });
+    setStepName(stepName);
+    stop();
+    await renderApp(phone);
     return phone;
   };
 
@@ -202,7 +206,7 @@ describe('onboarding', () => {
   });
 
   test('refuses an eleventh interest', async () => {
-    await openInterestsStep();
+    await resumeAtStep('InterestsStep');
     for (const chip of screen.getAllByRole('checkbox').slice(0, 11)) {
       fireEvent.press(chip);
       await advanceTime();
@@ -213,7 +217,12 @@ describe('onboarding', () => {
 
   test('creates the profile from a draft that survived a restart', async () => {
     const bio = '🌸'.repeat(251);
-    const phone = await openPhotosStep();
+    const phone = await submitNameStep();
+    await enterText('Search for a city', 'Mun');
+    await pressControl(/^Munich/, 'radio');
+    await pressControl('Continue with Munich');
+    await pressControl('Hiking', 'checkbox');
+    await pressControl('Continue');
     await pickGalleryPhoto();
     await enterText('About you', bio);
     phone.unmount();
@@ -234,7 +243,7 @@ describe('onboarding', () => {
   });
 
   test('skipping postpones the photo but does not waive it', async () => {
-    const phone = await openPhotosStep();
+    const phone = await resumeAtStep('PhotosStep');
     await pressControl('Skip');
     await pressControl('Not now');
     await pressControl('Finish');
@@ -243,7 +252,7 @@ describe('onboarding', () => {
   });
 
   test('offers to pick again or skip when the gallery is denied', async () => {
-    const phone = await openPhotosStep();
+    const phone = await resumeAtStep('PhotosStep');
     phone.services.gallery.pickPhotos.mockResolvedValueOnce({
       status: 'denied',
       photos: [],
@@ -255,7 +264,7 @@ describe('onboarding', () => {
   });
 
   test('resizes and uploads a camera photo', async () => {
-    const phone = await openPhotosStep();
+    const phone = await resumeAtStep('PhotosStep');
     await pressControl('Add photo 1');
     await pressControl('Take a photo');
     await pressControl('Take photo');
@@ -264,7 +273,7 @@ describe('onboarding', () => {
   });
 
   test('finishing repeats a failed upload', async () => {
-    const phone = await openPhotosStep();
+    const phone = await resumeAtStep('PhotosStep');
     phone.api.refuseNext('POST /photos', RATE_LIMITED);
     await pickGalleryPhoto();
     expect(screen.getByText('Not uploaded')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -10,16 +11,20 @@ import { Text } from './Text';
 
 const CLOSE_TILE_SIZE = 48;
 
-/** A modal page that covers the navigator and any open sheet while it is mounted. */
+/** A modal page that covers the navigator and any open sheet while its screen is focused. */
 export const FullScreenLayer = ({ title, onClose, children }) => {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
-  useBackButton(true, onClose);
-  useModalLayer(true);
+  useBackButton(isFocused, onClose);
+  useModalLayer(isFocused);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Portal>
       <View

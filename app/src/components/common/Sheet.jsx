@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
@@ -142,10 +143,11 @@ const SheetLayer = ({
 
 /**
  * A modal bottom sheet sized to its content. The children are mounted afresh on
- * each opening, and stay mounted until the closing animation has ended.
+ * each opening, and stay mounted until the closing animation has ended. It is
+ * hidden while another screen covers the one that renders it.
  */
 export const Sheet = props => {
-  const { isVisible } = props;
+  const isVisible = useIsFocused() && props.isVisible;
   const [isMounted, setIsMounted] = useState(false);
   const [openCount, setOpenCount] = useState(0);
 
@@ -170,7 +172,7 @@ export const Sheet = props => {
 
   return isMounted ? (
     <Portal>
-      <SheetLayer key={openCount} {...props} />
+      <SheetLayer key={openCount} {...props} isVisible={isVisible} />
     </Portal>
   ) : null;
 };

@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before leaving a screen whose form has changes that were not submitted. */
-export const UnsavedChangesGuard = ({ control }) => {
+export const UnsavedChangesGuard = ({ control, onDiscard }) => {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState(null);
@@ -15,6 +15,7 @@ export const UnsavedChangesGuard = ({ control }) => {
 
   const handleDiscard = () => {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   };
 

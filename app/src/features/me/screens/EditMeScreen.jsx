@@ -37,8 +37,9 @@ export const EditMeScreen = ({ navigation }) => {
   const { services, showToast } = useSession();
   const { me, updateMe } = useMeStore();
   const saveWithPhotos = usePhotoUploadStore(state => state.saveWithPhotos);
+  const discardPhoto = usePhotoUploadStore(state => state.discardPhoto);
 
-  const { control, formState, submit } = useAppForm({
+  const { control, formState, getValues, submit } = useAppForm({
     schema: profileFormSchema,
     context: { now: services.clock.now() },
     defaultValues: profileFormSchema.cast(me),
@@ -75,7 +76,10 @@ export const EditMeScreen = ({ navigation }) => {
       <BioField control={control} />
       <InterestsField control={control} />
       <MumField control={control} />
-      <UnsavedChangesGuard control={control} />
+      <UnsavedChangesGuard
+        control={control}
+        onDiscard={() => getValues('photos').forEach(discardPhoto)}
+      />
     </ScrollScreen>
   );
 };
