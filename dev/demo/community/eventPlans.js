@@ -1,6 +1,7 @@
 /**
  * `host`, `guests` and `invitees` are persona keys; without `host`, another
  * member hosts. The day is `inDays` from today, or the next `weekday` (0 is Sunday).
+ * `messages` are sent to the group chat by the host and then each guest in turn.
  */
 export const EVENT_PLANS = [
   {
@@ -55,6 +56,12 @@ export const EVENT_PLANS = [
     host: 'free',
     guests: ['premium'],
     otherGuestCount: 3,
+    messages: [
+      'Welcome, everyone! I’ll buy the group ticket, so just come to the platform.',
+      'I’m bringing far too many sandwiches. Please help.',
+      'Are trainers all right, or is it muddy up there?',
+      'I went last week. Boots, definitely.',
+    ],
   },
   {
     title: 'Pram walk and playground',
@@ -105,7 +112,8 @@ export const EVENT_PLANS = [
   },
   {
     title: 'Coffee house crawl',
-    description: 'Three classic coffee houses, one slice each. Visitors welcome.',
+    description:
+      'Three classic coffee houses, one slice each. Visitors welcome.',
     category: 'coffee',
     area: 'vienna',
     place: 'Michaelerplatz',
