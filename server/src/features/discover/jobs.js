@@ -1,1 +1,5 @@
-export const discoverJobs = [];
+import { deleteExpiredSkips } from './skips.js';
+
+export const discoverJobs = [
+  { name: 'sweep_skips', schedule: '23 * * * *', run: deleteExpiredSkips },
+];
