@@ -1,0 +1,116 @@
+import { MAX_COUNTED_MEMBERS } from '@amikina/rules/discover';
+import { MAX_RADIUS_KM } from '@amikina/rules/perks';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  GroupedCard,
+  SettingRow,
+  Text,
+} from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+import { useMe, useMeStore } from '../../../store/meStore';
+import { useIsOffline } from '../../../store/runtimeContext';
+import { formatCount } from '../../../utils/text';
+import { useAction } from '../../../utils/useAction';
+import { PremiumLockedRow } from '../../shop/components/PremiumLockedRow';
+import { formatDistance } from '../memberText';
+import { useDeckStore } from '../store/deckStore';
+import { useAlternatives } from '../store/discoverQueries';
+import { toTravelCityId } from '../store/search';
+
+const formatMemberCount = memberCount =>
+  memberCount >= MAX_COUNTED_MEMBERS
+    ? `${MAX_COUNTED_MEMBERS}+ women`
+    : formatCount(memberCount, 'woman', 'women');
+
+const RadiusAdvice = ({ widerRadiusKm, isDisabled, onWiden }) => {
+  const { perks } = useMe();
+  if (widerRadiusKm && perks.canChooseRadius) {
+    return (
+      <Button
+        label={`Widen to ${widerRadiusKm} km`}
+        icon="resize"
+        isDisabled={isDisabled}
+        onPress={onWiden}
+      />
+    );
+  }
+  return (
+    <View style={styles.advice}>
+      <Text variant="small" color="inkSoft" align="center">
+        {widerRadiusKm
+          ? `There are more women within ${widerRadiusKm} km.`
+          : `There’s nobody new within ${MAX_RADIUS_KM} km just now.`}
+      </Text>
+      {Boolean(widerRadiusKm) && <PremiumLockedRow benefit="radius" />}
+    </View>
+  );
+};
+
+const Alternatives = ({ cities, widerRadiusKm, hasMembersWithoutFilters }) => {
+  const me = useMe();
+  const syncSearch = useDeckStore(state => state.syncSearch);
+  const update = useAction(useMeStore(state => state.updateMe));
+  const isDisabled = useIsOffline() || update.isBusy;
+
+  const handleClearFilters = async () => {
+    if (await update.run({ minAge: null, maxAge: null })) {
+      syncSearch({ mumsOnly: false });
+    }
+  };
+
+  return (
+    <>
+      {hasMembersWithoutFilters && (
+        <Button
+          label="Clear filters to see more"
+          tone="secondary"
+          isDisabled={isDisabled}
+          onPress={handleClearFilters}
+        />
+      )}
+      {cities.length > 0 && (
+        <GroupedCard title="Nearest new faces">
+          {cities.map(({ city, distanceKm, memberCount }) => (
+            <SettingRow
+              key={city.id}
+              icon="location"
+              label={city.name}
+              hint={`${formatMemberCount(memberCount)} · ${formatDistance(distanceKm)}`}
+              isDisabled={isDisabled}
+              onPress={() =>
+                update.run({ travelCityId: toTravelCityId(me, city) })
+              }
+            />
+          ))}
+        </GroupedCard>
+      )}
+      <RadiusAdvice
+        widerRadiusKm={widerRadiusKm}
+        isDisabled={isDisabled}
+        onWiden={() => update.run({ radiusKm: widerRadiusKm })}
+      />
+    </>
+  );
+};
+
+export const EmptyDeck = () => {
+  const { data } = useAlternatives(useDeckStore(state => state.search));
+  return (
+    <View style={styles.container}>
+      <EmptyState
+        icon="compass"
+        title="No more women nearby — widen the radius or try another city."
+        style={styles.message}
+      />
+      {data && <Alternatives {...data} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.lg, paddingBottom: spacing.sm },
+  message: { paddingVertical: spacing.sm },
+  advice: { gap: spacing.sm },
+});

@@ -1,0 +1,152 @@
+import { CHEER_CREATED, CHEERS_UPDATED } from '@amikina/rules/cheers';
+import {
+  RELATIONSHIP_CHEER_RECEIVED,
+  RELATIONSHIP_NONE,
+  RELATIONSHIP_SELF,
+} from '@amikina/rules/discover';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  BarHeader,
+  Button,
+  PhotoHeader,
+  PhotoViewer,
+  ResourceView,
+  Screen,
+} from '../../../components/common';
+import { palette, radii, spacing } from '../../../constants/theme';
+import { useSocketEvent } from '../../../store/sessionContext';
+import { useCheerStore } from '../../cheers/store/cheerStore';
+import { useCheerGate } from '../../cheers/store/useCheerGate';
+import { DecisionButtons } from '../components/DecisionButtons';
+import { PhotoPager } from '../components/PhotoPager';
+import { ProfileSections } from '../components/ProfileSections';
+import { SafetyMenu } from '../components/SafetyMenu';
+import { useDeckStore } from '../store/deckStore';
+import { useMemberProfile } from '../store/discoverQueries';
+
+const UNDECIDED_RELATIONSHIPS = [
+  RELATIONSHIP_NONE,
+  RELATIONSHIP_CHEER_RECEIVED,
+];
+
+const ContactStatus = ({ member: { canMessage, conversationId } }) => {
+  const navigation = useNavigation();
+
+  const handleMessage = () => {
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (
+      previousRoute.name === 'Conversation' &&
+      previousRoute.params.conversationId === conversationId
+    ) {
+      navigation.goBack();
+    } else {
+      navigation.push('Conversation', { conversationId });
+    }
+  };
+
+  return canMessage ? (
+    <Button
+      label="Message"
+      icon="paper-plane"
+      tone="headline"
+      onPress={handleMessage}
+    />
+  ) : (
+    <Banner
+      tone="good"
+      icon="checkmark-circle"
+      text="Cheer sent. You can chat once she cheers back."
+    />
+  );
+};
+
+const MemberDetail = ({ member, onCheered }) => {
+  const navigation = useNavigation();
+  const { guardCheer } = useCheerGate();
+  const sendCheer = useCheerStore(state => state.sendCheer);
+  const isCheered = useCheerStore(state =>
+    state.cheeredIds.includes(member.id),
+  );
+  const skipCard = useDeckStore(state => state.skipCard);
+  const [photoIndex, setPhotoIndex] = useState(null);
+
+  const isSelf = member.relationship === RELATIONSHIP_SELF;
+  const isUndecided =
+    !isCheered && UNDECIDED_RELATIONSHIPS.includes(member.relationship);
+
+  const handleCheer = () =>
+    guardCheer(() => sendCheer(member.id).then(onCheered));
+  const handleSkip = () => {
+    navigation.goBack();
+    skipCard(member);
+  };
+
+  return (
+    <Screen
+      isFullBleed
+      footer={!isSelf && !isUndecided && <ContactStatus member={member} />}
+    >
+      <ScrollView>
+        <PhotoPager photos={member.photos} onOpen={setPhotoIndex} />
+        <View style={styles.panelEdge} />
+        {isUndecided && (
+          <DecisionButtons
+            member={member}
+            extraAction={{
+              icon: 'images',
+              label: 'See all photos',
+              onPress: () => setPhotoIndex(0),
+            }}
+            onSkip={handleSkip}
+            onCheer={handleCheer}
+            style={styles.buttons}
+          />
+        )}
+        <View style={styles.panel}>
+          <ProfileSections member={member} onOpenPhoto={setPhotoIndex} />
+        </View>
+      </ScrollView>
+      <PhotoHeader right={!isSelf && <SafetyMenu member={member} />} />
+      <PhotoViewer
+        photos={member.photos}
+        index={photoIndex}
+        onClose={() => setPhotoIndex(null)}
+      />
+    </Screen>
+  );
+};
+
+export const MemberDetailScreen = ({ route }) => {
+  const profile = useMemberProfile(route.params.memberId);
+
+  useSocketEvent(CHEERS_UPDATED, profile.refresh);
+  useSocketEvent(CHEER_CREATED, profile.refresh);
+
+  return profile.data ? (
+    <MemberDetail member={profile.data} onCheered={profile.refresh} />
+  ) : (
+    <Screen header={<BarHeader title="Profile" />}>
+      <ResourceView resource={profile} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  panelEdge: {
+    height: radii.sheet,
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: palette.page,
+  },
+  // Centres the 72-point disc on the panel's top edge.
+  buttons: { marginTop: -radii.sheet - 36, marginBottom: spacing.lg },
+  panel: {
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.xxl,
+  },
+});
