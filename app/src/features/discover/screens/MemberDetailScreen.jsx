@@ -20,6 +20,7 @@ import { palette, radii, spacing } from '../../../constants/theme';
 import { useSocketEvent } from '../../../store/sessionContext';
 import { useCheerStore } from '../../cheers/store/cheerStore';
 import { useCheerGate } from '../../cheers/store/useCheerGate';
+import { UpcomingEvents } from '../../events/components/UpcomingEvents';
 import { DecisionButtons } from '../components/DecisionButtons';
 import { PhotoPager } from '../components/PhotoPager';
 import { ProfileSections } from '../components/ProfileSections';
@@ -107,6 +108,7 @@ const MemberDetail = ({ member, onCheered }) => {
         )}
         <View style={styles.panel}>
           <ProfileSections member={member} onOpenPhoto={setPhotoIndex} />
+          <UpcomingEvents memberId={member.id} />
         </View>
       </ScrollView>
       <PhotoHeader right={!isSelf && <SafetyMenu member={member} />} />
