@@ -92,7 +92,7 @@ export const EventCard = ({ event, isCompact, style }) => {
             {event.host.firstName}
           </Text>
           <Text variant="small" color="inkFaint" style={styles.attendance}>
-            {attendance}
+            {`· ${attendance}`}
           </Text>
           {badges.map(badge => (
             <Badge key={badge.label} {...badge} />
@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   hostName: { maxWidth: '30%' },
-  attendance: { flexGrow: 1 },
+  attendance: { flexGrow: 1, marginLeft: -spacing.xs },
 });

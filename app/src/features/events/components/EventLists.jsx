@@ -1,6 +1,6 @@
 import { EVENT_CATEGORIES } from '@amikina/rules/events';
 import { StyleSheet, View } from 'react-native';
-import { CachedList, EmptyState } from '../../../components/common';
+import { CachedList, EmptyState, Section } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
 import { useServices } from '../../../store/runtimeContext';
@@ -13,7 +13,6 @@ import {
 } from '../store/eventQueries';
 import { EventCard } from './EventCard';
 import { EventCardStack } from './EventCardStack';
-import { EventSection } from './EventSection';
 
 const renderEvent = ({ item }) => (
   <EventCard event={item} style={styles.card} />
@@ -27,18 +26,17 @@ const EventList = ({ list, icon, title, empty }) => {
   return (
     <CachedList
       list={list}
-      gutter={spacing.lg}
       renderItem={renderEvent}
       getItemType={getCardType}
       empty={empty}
       ListHeaderComponent={
         <View style={styles.header}>
           {invitations.items.length > 0 && (
-            <EventSection icon="mail" title="Invitations">
+            <Section icon="mail" title="Invitations">
               <EventCardStack list={invitations} />
-            </EventSection>
+            </Section>
           )}
-          <EventSection icon={icon} title={title} />
+          <Section icon={icon} title={title} />
         </View>
       }
     />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Icon,
+  Section,
   Text,
   Touchable,
   VerificationBanner,
@@ -9,7 +10,6 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useIsVerified } from '../../../store/meStore';
 import { useSession } from '../../../store/sessionContext';
-import { EventSection } from './EventSection';
 
 /** Opens the member's profile, unless she is the viewer or was deleted. */
 const MemberLink = ({ member, label, trailing, style, children }) => {
@@ -49,7 +49,7 @@ export const Participants = ({ participants }) => {
     return null;
   }
   return (
-    <EventSection icon="people" title="Who’s going">
+    <Section icon="people" title="Who’s going">
       <VerificationBanner text="The guest list opens once you’re verified." />
       <View style={styles.grid}>
         {participants?.map(member => (
@@ -66,7 +66,7 @@ export const Participants = ({ participants }) => {
           </MemberLink>
         ))}
       </View>
-    </EventSection>
+    </Section>
   );
 };
 

@@ -1,9 +1,12 @@
-import { ErrorState, VerificationBanner } from '../../../components/common';
+import {
+  ErrorState,
+  Section,
+  VerificationBanner,
+} from '../../../components/common';
 import { useIsVerified } from '../../../store/meStore';
 import { useIsOffline } from '../../../store/runtimeContext';
 import { useMemberEvents } from '../store/eventQueries';
 import { EventCardStack } from './EventCardStack';
-import { EventSection } from './EventSection';
 
 /** A profile's section of upcoming events. Renders nothing when she has none. */
 export const UpcomingEvents = ({ memberId, style }) => {
@@ -16,12 +19,12 @@ export const UpcomingEvents = ({ memberId, style }) => {
     return null;
   }
   return (
-    <EventSection icon="calendar" title="Upcoming events" style={style}>
+    <Section icon="calendar" title="Upcoming events" style={style}>
       <VerificationBanner text="Her events open once you’re verified." />
       {hasFailed && (
         <ErrorState isInline error={list.error} onRetry={list.refresh} />
       )}
       <EventCardStack list={list} />
-    </EventSection>
+    </Section>
   );
 };

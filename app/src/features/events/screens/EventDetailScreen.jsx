@@ -11,6 +11,7 @@ import {
   Photo,
   ResourceView,
   ScrollScreen,
+  Section,
   Text,
 } from '../../../components/common';
 import { palette, radii, spacing } from '../../../constants/theme';
@@ -18,7 +19,6 @@ import { EventActions } from '../components/EventActions';
 import { EventMenu } from '../components/EventMenu';
 import { EventOverview } from '../components/EventOverview';
 import { Participants } from '../components/EventPeople';
-import { EventSection } from '../components/EventSection';
 import { useEvent } from '../store/eventQueries';
 
 const Cover = ({ event }) =>
@@ -48,11 +48,11 @@ const EventBody = ({ event }) => (
       )}
       <EventOverview event={event} />
       {Boolean(event.description) && (
-        <EventSection icon="information-circle" title="About">
+        <Section icon="information-circle" title="About">
           <Text selectable color="inkSoft">
             {event.description}
           </Text>
-        </EventSection>
+        </Section>
       )}
       <Participants participants={event.participants} />
     </View>

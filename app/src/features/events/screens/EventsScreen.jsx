@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
+  Chip,
   IconTile,
   Screen,
   SegmentedControl,
@@ -48,15 +48,13 @@ export const EventsScreen = ({ navigation }) => {
         <TabHeader
           title="Events"
           right={
-            <View style={styles.row}>
+            <View style={[styles.row, styles.headerActions]}>
               {me.isMum && (
-                <Button
-                  isCompact
-                  tone="secondary"
+                <Chip
+                  label="Mums corner"
                   icon="balloon"
-                  label="Mums"
-                  accessibilityLabel="Mums corner"
                   onPress={() => navigation.navigate('MumsCorner')}
+                  style={styles.mumsEntry}
                 />
               )}
               <IconTile
@@ -117,5 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  headerActions: { maxWidth: '62%' },
+  mumsEntry: { flexShrink: 1 },
   segments: { flex: 1 },
 });
