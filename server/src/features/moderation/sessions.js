@@ -9,7 +9,7 @@ import { isModerator } from './moderators.js';
 
 export const MODERATOR_SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
-const MODERATOR_PURPOSE = 'moderator';
+export const MODERATOR_PURPOSE = 'moderator';
 // Other addresses get a code that is never sent, so that their replies are the same.
 const UNKNOWN_ADDRESS_PURPOSE = 'unknown-moderator';
 
