@@ -14,14 +14,14 @@
  * @property {(sku: string, options: { accountToken: string }) =>
  *   Promise<{ outcome: string, transaction?: StoreTransaction }>} purchase
  *   Opens the store's payment sheet and resolves with an `OUTCOME_` constant.
- *   A failed purchase rejects. `accountToken` goes to the store as
+ *   A rejection counts as OUTCOME_FAILED. `accountToken` goes to the store as
  *   `appAccountToken` (iOS) or `obfuscatedAccountId` (Android).
  * @property {(options: { isInteractive: boolean }) =>
  *   Promise<StoreTransaction[]>} restore
  *   Lists the store account's paid and pending transactions. It may show the
  *   store's sign-in prompt only when `isInteractive` is true.
  *
- * Each method rejects when the store cannot be reached.
+ * `getProducts` and `restore` reject when the store cannot be reached.
  */
 
 /** Paid, now or earlier with this store account. `transaction` is set. */
@@ -32,3 +32,6 @@ export const OUTCOME_PENDING = 'pending';
 
 /** The payment sheet was closed without paying. */
 export const OUTCOME_CANCELLED = 'cancelled';
+
+/** The store declined the payment or reported an error. */
+export const OUTCOME_FAILED = 'failed';

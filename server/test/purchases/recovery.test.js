@@ -45,8 +45,8 @@ describe('recovery between paying and granting', () => {
   };
 
   /**
-   * Posts the claim to a second server on the same database, which executes
-   * `statementLimit` statements, fails on every later one and is then stopped.
+   * Posts the claim to a second server on the same database, which aborts the
+   * request after executing `statementLimit` statements and is then stopped.
    */
   const postClaimToFailingServer = async (token, statementLimit) => {
     const { config, clock, storeVerifiers } = server.context;

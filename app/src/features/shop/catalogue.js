@@ -35,7 +35,7 @@ export const BENEFITS = {
   ads: {
     label: 'No ads, anywhere',
     title: 'Amikina without ads',
-    description: 'Ad-free and Premium both remove the banners.',
+    description: 'Either item removes them for good.',
     isUnlocked: perks => !perks.showAds,
   },
 };

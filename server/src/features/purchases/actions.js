@@ -1,5 +1,6 @@
 import { derivePerks } from '@amikina/rules/perks';
 import { PLATFORM_IOS } from '@amikina/rules/purchases';
+import { selectOwnedEntitlements } from '../../access/viewer.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { attemptClaim } from './claimRetries.js';
 import { applyPurchaseState } from './purchaseStates.js';
@@ -7,10 +8,12 @@ import { getVerifier } from './verifiers.js';
 
 const fetchEntitlements = definePreparedQuery('entitlements', (db, param) =>
   db
-    .selectFrom('entitlements')
+    .selectFrom(
+      selectOwnedEntitlements(param('memberId', 'uuid'))
+        .selectAll()
+        .as('owned'),
+    )
     .select(['product', 'platform', 'storeTransactionId', 'purchasedAt'])
-    .where('memberId', '=', param('memberId', 'uuid'))
-    .where('revokedAt', 'is', null)
     .orderBy('purchasedAt'),
 );
 

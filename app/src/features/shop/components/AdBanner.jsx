@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
   },
   slot: { flex: 1, height: AD_SLOT_HEIGHT, overflow: 'hidden' },
   action: { justifyContent: 'center' },

@@ -12,6 +12,11 @@ export const CheckoutBar = ({ offer }) => {
 
   return (
     <View style={styles.bar}>
+      <Text variant="caption" color="inkFaint" align="center">
+        {isOffline
+          ? 'You can buy once you’re back online.'
+          : 'Paid once. No subscription, nothing to cancel.'}
+      </Text>
       <Button
         tone="headline"
         label={
@@ -21,11 +26,6 @@ export const CheckoutBar = ({ offer }) => {
         isDisabled={isOffline || operation === 'restoring'}
         onPress={() => buyProduct(offer.product)}
       />
-      <Text variant="caption" color="inkFaint" align="center">
-        {isOffline
-          ? 'You can buy once you’re back online.'
-          : 'Paid once. No subscription, nothing to cancel.'}
-      </Text>
     </View>
   );
 };

@@ -1,23 +1,24 @@
+import { PREMIUM } from '@amikina/rules/perks';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/common';
 import { palette, radii, spacing } from '../../../constants/theme';
 import { BENEFITS } from '../catalogue';
-import { isPurchasable, OFFER_AVAILABLE } from '../offers';
+import { isPurchasable, OFFER_AVAILABLE, OFFER_OWNED } from '../offers';
 import { BrandFill } from './BrandFill';
 import { OfferStatus } from './OfferStatus';
 
-const BenefitRow = ({ benefit, isSelected }) => (
+const BenefitRow = ({ benefit, isFilled }) => (
   <View style={styles.benefit}>
-    <View style={[styles.tick, isSelected && styles.selectedTick]}>
+    <View style={[styles.tick, isFilled && styles.filledTick]}>
       <Icon
         name="checkmark"
         size={14}
-        color={isSelected ? 'onAccent' : 'accentStrong'}
+        color={isFilled ? 'onAccent' : 'accentStrong'}
       />
     </View>
     <Text
       weight="semibold"
-      color={isSelected ? 'onAccent' : 'ink'}
+      color={isFilled ? 'onAccent' : 'ink'}
       style={styles.fill}
     >
       {BENEFITS[benefit].label}
@@ -25,7 +26,7 @@ const BenefitRow = ({ benefit, isSelected }) => (
   </View>
 );
 
-const OfferPrice = ({ priceText, isLoading, isSelected }) => {
+const OfferPrice = ({ priceText, isLoading, isFilled }) => {
   if (!priceText) {
     return isLoading ? (
       <View style={styles.pricePlaceholder} />
@@ -37,10 +38,10 @@ const OfferPrice = ({ priceText, isLoading, isSelected }) => {
   }
   return (
     <View style={styles.price}>
-      <Text variant="title" color={isSelected ? 'onAccent' : 'ink'}>
+      <Text variant="title" color={isFilled ? 'onAccent' : 'ink'}>
         {priceText}
       </Text>
-      <Text variant="small" color={isSelected ? 'onAccent' : 'inkSoft'}>
+      <Text variant="small" color={isFilled ? 'onAccent' : 'inkSoft'}>
         one-time
       </Text>
     </View>
@@ -61,37 +62,50 @@ export const OfferCard = ({
   onSelect,
 }) => {
   const isAvailable = offer.status === OFFER_AVAILABLE;
+  const isFilled =
+    isSelected || (offer.product === PREMIUM && offer.status === OFFER_OWNED);
+  const cardStyle = [styles.card, isFilled && styles.filledCard];
   const content = (
     <>
+      {isFilled && <BrandFill />}
       <View style={styles.header}>
-        <View style={styles.fill}>
-          <Text variant="subheading" color={isSelected ? 'onAccent' : 'ink'}>
-            {offer.name}
-          </Text>
-          {isAvailable ? (
-            <OfferPrice
-              priceText={offer.priceText}
-              isLoading={isPriceLoading}
-              isSelected={isSelected}
-            />
-          ) : (
-            <OfferStatus offer={offer} />
-          )}
+        <View style={[styles.iconTile, isFilled && styles.filledIconTile]}>
+          <Icon name={offer.icon} size={18} />
         </View>
-        <View style={[styles.iconTile, isSelected && styles.selectedIconTile]}>
-          <Icon name={offer.icon} size={22} />
-        </View>
+        <Text
+          variant="subheading"
+          color={isFilled ? 'onAccent' : 'ink'}
+          style={styles.fill}
+        >
+          {offer.name}
+        </Text>
+        {isPurchasable(offer) && (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isSelected ? 'onAccent' : 'outlineStrong'}
+            size={26}
+          />
+        )}
       </View>
+      {isAvailable ? (
+        <OfferPrice
+          priceText={offer.priceText}
+          isLoading={isPriceLoading}
+          isFilled={isFilled}
+        />
+      ) : (
+        <OfferStatus offer={offer} />
+      )}
       <View style={styles.benefits}>
         {offer.benefits.map(benefit => (
-          <BenefitRow key={benefit} benefit={benefit} isSelected={isSelected} />
+          <BenefitRow key={benefit} benefit={benefit} isFilled={isFilled} />
         ))}
       </View>
     </>
   );
 
   if (!isPurchasable(offer)) {
-    return <View style={styles.card}>{content}</View>;
+    return <View style={cardStyle}>{content}</View>;
   }
   return (
     <Touchable
@@ -99,9 +113,8 @@ export const OfferCard = ({
       aria-checked={isSelected}
       label={describeOffer(offer)}
       onPress={() => onSelect(offer.product)}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={cardStyle}
     >
-      {isSelected && <BrandFill />}
       {content}
     </Touchable>
   );
@@ -111,7 +124,7 @@ const BORDER_WIDTH = 2;
 
 const styles = StyleSheet.create({
   card: {
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.xl - BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: palette.outline,
@@ -119,22 +132,22 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
     overflow: 'hidden',
   },
-  selectedCard: {
+  filledCard: {
     padding: spacing.xl,
     borderWidth: 0,
     backgroundColor: palette.plum,
   },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   iconTile: {
-    width: 44,
-    height: 44,
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.tile,
+    borderRadius: radii.badge,
     backgroundColor: palette.blush,
   },
-  selectedIconTile: { backgroundColor: palette.page },
+  filledIconTile: { backgroundColor: palette.page },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -158,5 +171,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: palette.blush,
   },
-  selectedTick: { backgroundColor: palette.frost },
+  filledTick: { backgroundColor: palette.frost },
 });

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/common';
-import { spacing } from '../../../constants/theme';
 import { formatDate } from '../../../utils/dates';
 import {
   OFFER_AWAITING_PAYMENT,
@@ -29,12 +27,7 @@ export const OfferStatus = ({ offer }) =>
       tone="good"
       icon="checkmark-circle"
       label={`Yours since ${formatDate(offer.purchasedAt)}`}
-      style={styles.badge}
     />
   ) : (
-    <Badge {...BADGES[offer.status]} style={styles.badge} />
+    <Badge {...BADGES[offer.status]} />
   );
-
-const styles = StyleSheet.create({
-  badge: { marginTop: spacing.xs },
-});

@@ -2,6 +2,7 @@ import { Banner, VerificationBanner } from '../../../components/common';
 import { useIsOffline } from '../../../store/runtimeContext';
 import { useAnnouncement } from '../../../utils/useAnnouncement';
 import {
+  isPurchasable,
   OFFER_AVAILABLE,
   OFFER_AWAITING_PAYMENT,
   OFFER_CONFIRMING,
@@ -32,12 +33,21 @@ export const ShopNotice = ({ offers }) => {
     return (
       <AnnouncedBanner
         icon="time-outline"
-        text="The store is waiting for your payment or its approval. Your purchase then unlocks by itself."
+        text="Your purchase unlocks by itself as soon as the store has your payment."
       />
     );
   }
-  if (!hasStatus(OFFER_AVAILABLE) || isOffline) {
+  if (!hasStatus(OFFER_AVAILABLE)) {
     return null;
+  }
+  if (isOffline && !offers.some(isPurchasable)) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="pricetag-outline"
+        text="Prices appear once you’re back online."
+      />
+    );
   }
   if (priceStatus === 'unavailable') {
     return (
@@ -49,6 +59,6 @@ export const ShopNotice = ({ offers }) => {
     );
   }
   return (
-    <VerificationBanner text="Your profile isn’t approved yet. You can only cheer and chat once it is, so you may want to wait before you pay." />
+    <VerificationBanner text="Your profile isn’t approved yet, so you can’t cheer or chat. You may want to wait before you pay." />
   );
 };

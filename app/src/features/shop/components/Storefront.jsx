@@ -21,7 +21,7 @@ import { ShopPage } from './ShopPage';
 
 const DEFAULT_HEADING = {
   title: 'Pay once, keep it',
-  description: 'Amikina is free. These extras never expire.',
+  description: 'Two extras that never expire.',
 };
 
 const PREMIUM_HEADING = {
@@ -38,7 +38,9 @@ export const Storefront = ({ benefit }) => {
   const [chosenProduct, setChosenProduct] = useState(null);
 
   useEffect(() => {
-    loadPrices();
+    if (!isOffline) {
+      loadPrices();
+    }
   }, [loadPrices, isOffline]);
 
   const offers = listOffers({ me, claims, prices, benefit });
@@ -47,6 +49,7 @@ export const Storefront = ({ benefit }) => {
     purchasableOffers.find(offer => offer.product === chosenProduct) ??
     purchasableOffers[0];
   const isPriceLoading =
+    !isOffline &&
     priceStatus === 'loading' &&
     offers.some(offer => offer.status === OFFER_AVAILABLE);
   const heading = findEntitlement(me, PREMIUM)

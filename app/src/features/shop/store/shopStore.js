@@ -1,5 +1,9 @@
 import { findProductBySku, SKUS } from '@amikina/rules/purchases';
-import { OUTCOME_CANCELLED, OUTCOME_PENDING } from '../../../services/Billing';
+import {
+  OUTCOME_CANCELLED,
+  OUTCOME_FAILED,
+  OUTCOME_PENDING,
+} from '../../../services/Billing';
 import { defineStore } from '../../../store/defineStore';
 import { useMeStore } from '../../../store/meStore';
 import { getOfferStatus, OFFER_AVAILABLE } from '../offers';
@@ -7,9 +11,10 @@ import { CLAIM_GRANTED, CLAIM_REFUSED, getClaimSender } from './claimSender';
 import { useClaimStore } from './claimStore';
 import { listStorePurchases } from './purchaseSync';
 
-const PURCHASE_CANCELLED_TEXT = 'Purchase cancelled. Nothing was charged.';
-const PURCHASE_FAILED_TEXT =
-  'The purchase didn’t go through. Please try again.';
+const UNPAID_OUTCOME_TEXTS = {
+  [OUTCOME_CANCELLED]: 'Purchase cancelled. Nothing was charged.',
+  [OUTCOME_FAILED]: 'The purchase didn’t go through. Please try again.',
+};
 const RESTORE_FAILED_TEXT = 'We couldn’t reach the store. Please try again.';
 const RESTORE_EMPTY_TEXT = 'This store account has no purchases to restore.';
 const RESTORE_DONE_TEXT = 'Your purchases are restored.';
@@ -35,15 +40,13 @@ export const useShopStore = defineStore(session => (set, get) => {
       await claimStore.getState().addClaim(purchase),
     );
 
-  const runExclusively = async (operation, work, failureText) => {
+  const runExclusively = async (operation, work) => {
     if (get().operation) {
       return;
     }
     set({ operation });
     try {
       await work();
-    } catch {
-      showToast(failureText);
     } finally {
       set({ operation: null });
     }
@@ -61,11 +64,13 @@ export const useShopStore = defineStore(session => (set, get) => {
     if (getOfferStatus(product, me, claims) !== OFFER_AVAILABLE) {
       return;
     }
-    const { outcome, transaction } = await billing.purchase(SKUS[product], {
-      accountToken: me.storeAccountToken,
-    });
-    if (outcome === OUTCOME_CANCELLED) {
-      showToast(PURCHASE_CANCELLED_TEXT);
+    const { outcome, transaction } = await billing
+      .purchase(SKUS[product], {
+        accountToken: me.storeAccountToken,
+      })
+      .catch(() => ({ outcome: OUTCOME_FAILED }));
+    if (outcome in UNPAID_OUTCOME_TEXTS) {
+      showToast(UNPAID_OUTCOME_TEXTS[outcome]);
       return;
     }
     await saveAndSendClaim({
@@ -78,7 +83,11 @@ export const useShopStore = defineStore(session => (set, get) => {
   const claimAllPurchases = async () => {
     const purchases = await listStorePurchases(billing, {
       isInteractive: true,
-    });
+    }).catch(() => null);
+    if (!purchases) {
+      showToast(RESTORE_FAILED_TEXT);
+      return;
+    }
     const results = await Promise.all(purchases.map(saveAndSendClaim));
     // A refusal has shown its own toast.
     if (results.includes(CLAIM_REFUSED)) {
@@ -108,13 +117,8 @@ export const useShopStore = defineStore(session => (set, get) => {
     },
 
     buyProduct: product =>
-      runExclusively(
-        'buying',
-        () => purchaseProduct(product),
-        PURCHASE_FAILED_TEXT,
-      ),
+      runExclusively('buying', () => purchaseProduct(product)),
 
-    restorePurchases: () =>
-      runExclusively('restoring', claimAllPurchases, RESTORE_FAILED_TEXT),
+    restorePurchases: () => runExclusively('restoring', claimAllPurchases),
   };
 });
