@@ -45,7 +45,7 @@ const meetingTimeField = defineString(INVALID_TIME_MESSAGE)
 
 export const meetingPlaceField = defineText({
   maxLength: MAX_MEETING_PLACE_LENGTH,
-}).required('Say where you’d like to meet.');
+}).required('Say where to meet.');
 
 export const meetSuggestionSchema = defineObject({
   dateTime: meetingTimeField,
