@@ -7,7 +7,8 @@
  */
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@amikina/rules/notifications';
 import { normalizeLine, truncateText } from '@amikina/rules/text';
-import { isActiveMember, isUnblockedPair } from '../../access/members.js';
+import { isVisibleMember } from '../../access/members.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { runAfterCommit } from '../../database/transaction.js';
 import { deletePushToken } from './pushTokens.js';
 
@@ -15,13 +16,13 @@ const MAX_PREVIEW_LENGTH = 160;
 
 const pendingDeliveries = new Set();
 
-const selectSetting = (eb, key) =>
-  eb.fn.coalesce(
-    `notificationSettings.${key}`,
-    eb.lit(DEFAULT_NOTIFICATION_SETTINGS[key]),
+const selectSettings = eb =>
+  Object.entries(DEFAULT_NOTIFICATION_SETTINGS).map(([key, defaultValue]) =>
+    eb.fn.coalesce(`notificationSettings.${key}`, eb.lit(defaultValue)).as(key),
   );
 
-const listRecipients = ({ db }, memberIds, { kind, actorId }) =>
+/** One row for each registered phone, with its member's settings. */
+const fetchRecipients = definePreparedQuery('push_recipients', (db, param) =>
   db
     .selectFrom('members')
     .innerJoin('sessions', 'sessions.accountId', 'members.id')
@@ -31,19 +32,11 @@ const listRecipients = ({ db }, memberIds, { kind, actorId }) =>
       'notificationSettings.memberId',
       'members.id',
     )
-    .select(eb => [
-      'members.id',
-      'pushTokens.token',
-      'pushTokens.platform',
-      selectSetting(eb, 'previews').as('showsPreviews'),
-    ])
-    .where(eb => eb('members.id', '=', eb.fn.any(eb.val(memberIds))))
-    .where(isActiveMember())
-    .where(eb => selectSetting(eb, kind))
-    .$if(Boolean(actorId), query =>
-      query.where(eb => isUnblockedPair(actorId, eb.ref('members.id'))),
-    )
-    .execute();
+    .select(['members.id', 'pushTokens.token', 'pushTokens.platform'])
+    .select(selectSettings)
+    .where(eb => eb('members.id', '=', eb.fn.any(param('memberIds', 'uuid[]'))))
+    .where(isVisibleMember(param('actorId', 'uuid'))),
+);
 
 const sendPush = async (context, recipient, notification) => {
   const { id, kind, title, body, preview, link } = notification;
@@ -70,11 +63,14 @@ const sendPush = async (context, recipient, notification) => {
 const deliverNotification = async (context, memberIds, notification) => {
   const logFailure = err => context.log.warn({ err }, 'Push delivery failed');
   try {
-    const recipients = await listRecipients(context, memberIds, notification);
+    const { kind, actorId = null } = notification;
+    const recipients = await fetchRecipients(context, { memberIds, actorId });
     await Promise.all(
-      recipients.map(recipient =>
-        sendPush(context, recipient, notification).catch(logFailure),
-      ),
+      recipients
+        .filter(recipient => recipient[kind])
+        .map(recipient =>
+          sendPush(context, recipient, notification).catch(logFailure),
+        ),
     );
   } catch (error) {
     logFailure(error);
