@@ -18,7 +18,7 @@ function registerInboxRoutes(app, inbox) {
   app.get('/inbox', async () => inbox.listMessages());
 
   app.get('/inbox/code', async ({ query }) => ({
-    code: await inbox.waitForCode(query.to, Number(query.afterId)),
+    code: await inbox.waitForCode(query.to, Number(query.afterId ?? 0)),
   }));
 
   // The server's real SMS adapter posts here.

@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import { dropDemoPhotoStore } from '../../dev/demo/pictures/demoPhotos.js';
 import { startDemoStack } from '../../dev/demo/startDemoStack.js';
 import { saveScreenshot } from './auditScreen.js';
 import { createLaunchOptions, REGIONAL_OPTIONS } from './chromium.js';
@@ -45,7 +46,7 @@ export async function runInDemo(script) {
     return await script({ server, demo: server.demo, openPhone, openContext });
   } finally {
     await browser.close();
-    await server.context.db.schema.dropSchema('demo').cascade().execute();
+    await dropDemoPhotoStore(server.context.pool);
     await server.close();
   }
 }

@@ -41,6 +41,9 @@ export async function createDemoPhotoStore(pool) {
   };
 }
 
+export const dropDemoPhotoStore = pool =>
+  pool.query('drop schema if exists demo cascade');
+
 function drawEachSize(picture) {
   const svg = drawPicture(picture);
   const thumbnailSvg = drawPicture({
