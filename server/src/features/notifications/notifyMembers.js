@@ -49,7 +49,7 @@ const sendPush = async (context, recipient, notification) => {
       recipientId: recipient.id,
       title,
       body:
-        recipient.showsPreviews && preview
+        recipient.previews && preview
           ? truncateText(normalizeLine(preview), MAX_PREVIEW_LENGTH)
           : body,
       link,
