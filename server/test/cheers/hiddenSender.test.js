@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { CHEERS_UPDATED } from '@amikina/rules/cheers';
 import { createBlur } from '../../src/features/cheers/blur.js';
-import { cheerLifecycle } from '../../src/features/cheers/lifecycle.js';
 import {
   createCheer,
   sendCheerAs,
@@ -70,7 +69,6 @@ test('nothing that a free member receives identifies the sender', async () => {
   const received = {
     routes: await readAllRoutes(),
     refusal: await requestBody('POST', `/cheers/${cheer.id}/return`),
-    dataExport: await cheerLifecycle.exportData(context, lena.id),
     dismissal: await requestBody('POST', `/cheers/${cheer.id}/dismiss`),
     pushes: await collectPushes(context, lena),
     updates: await collectEvents(socket, CHEERS_UPDATED),
@@ -78,6 +76,7 @@ test('nothing that a free member receives identifies the sender', async () => {
   };
 
   assert.equal(received.routes['/cheers/received'].count, 1);
+  assert.equal(received.routes['/me/export'].receivedCheers.length, 1);
   assert.equal(received.pushes.length, 1);
   assert.equal(received.updates.length, 2);
   const identifiers = [
@@ -105,6 +104,7 @@ test('receiving and dismissing a cheer change no other reply', async () => {
   const readOtherReplies = async () => ({
     ...(await readAllRoutes()),
     '/cheers/received': undefined,
+    '/me/export': undefined,
     profile: await requestBody('GET', `/members/${sender.id}`),
     refusal: await requestBody('POST', '/cheers', { toUserId: sender.id }),
   });

@@ -9,6 +9,7 @@ export const TOWN_IDS = {
   hallbergmoos: '2911530',
   forstinning: '2925729',
   augsburg: '2954172',
+  stuttgart: '2825297',
   baden: '2782067',
   orth: '2769409',
   reykjavik: '3413829',

@@ -7,25 +7,13 @@ import {
   Badge,
   Chip,
   ChipGroup,
-  Icon,
   Photo,
+  Section,
   Text,
   Touchable,
 } from '../../../components/common';
 import { radii, spacing } from '../../../constants/theme';
 import { formatDistance, listInterests } from '../memberText';
-
-const Section = ({ icon, title, children }) => (
-  <View style={styles.section}>
-    <View style={styles.sectionTitle}>
-      <Icon name={icon} size={18} />
-      <Text isHeading weight="bold">
-        {title}
-      </Text>
-    </View>
-    {children}
-  </View>
-);
 
 const InterestSection = ({ interests, ...sectionProps }) =>
   interests.length === 0 ? null : (
@@ -39,7 +27,7 @@ const InterestSection = ({ interests, ...sectionProps }) =>
   );
 
 const Introduction = ({ member, isSelf }) => (
-  <View style={styles.section}>
+  <View style={styles.introduction}>
     <View>
       <Text isHeading variant="title">
         {`${member.firstName}, ${member.age}`}
@@ -107,8 +95,7 @@ export const ProfileSections = ({ member, onOpenPhoto }) => {
 };
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-  sectionTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  introduction: { gap: spacing.md },
   gallery: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   galleryCell: { width: '33.3%', aspectRatio: 1, padding: spacing.xs },
   photo: { flex: 1, borderRadius: radii.tile },
