@@ -2,6 +2,18 @@ import { sql } from 'kysely';
 
 export const up = db =>
   sql`
+    create table pending_mails (
+      id uuid primary key default gen_random_uuid(),
+      recipient_id uuid not null references accounts on delete cascade,
+      actor_id uuid references accounts on delete set null,
+      subject text not null,
+      text text not null,
+      sms_text text,
+      created_at timestamptz(3) not null
+    );
+    create index on pending_mails (recipient_id);
+    create index on pending_mails (actor_id);
+
     create table support_requests (
       id uuid primary key default gen_random_uuid(),
       member_id uuid not null references members on delete cascade,

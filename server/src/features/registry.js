@@ -1,4 +1,4 @@
-import { memberMailJob } from '../jobs/mail.js';
+import { mailSweepJob, memberMailJob } from '../jobs/mail.js';
 import { erasureJob, erasureRetryJob } from './account/deletion.js';
 import { privacyRoutes } from './account/privacyRoutes.js';
 import { accountRoutes } from './account/routes.js';
@@ -49,6 +49,7 @@ export const socketHandlers = [...chatSocketHandlers, ...meetingSocketHandlers];
 
 export const jobDefinitions = [
   memberMailJob,
+  mailSweepJob,
   supportMailJob,
   erasureJob,
   erasureRetryJob,

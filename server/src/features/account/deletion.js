@@ -1,6 +1,7 @@
 import { DAY_MS } from '@amikina/rules/durations';
 import { STATUS_DELETED } from '@amikina/rules/profile';
 import { runInTransaction } from '../../database/transaction.js';
+import { anonymizePendingMails } from '../../jobs/mail.js';
 import { queueJob } from '../../jobs/queue.js';
 import { lockMembers, updateMember } from '../members/actions.js';
 import { releaseOwnerPhotos } from '../photos/actions.js';
@@ -22,6 +23,7 @@ const eraseRows = (context, memberId) =>
       .executeTakeFirstOrThrow();
     await runLifecycleHooks('eraseData', transaction, memberId);
     await eraseReportNotes(transaction, memberId);
+    await anonymizePendingMails(transaction, memberId);
     // Covers an upload that was in progress when deletion was requested.
     await releaseOwnerPhotos(transaction, memberId);
     await deleteAccount(transaction, memberId);

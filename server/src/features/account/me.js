@@ -5,7 +5,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectOwnedEntitlements } from '../../access/viewer.js';
 import { defineBatchedLookup } from '../../database/batchedLookup.js';
 import {
-  BOOLEAN,
   describeArray,
   describeNullable,
   describeObject,
@@ -20,6 +19,7 @@ import {
   memberProfileReply,
   presentMemberProfile,
 } from '../members/replies.js';
+import { entitlementReply, perksReply } from '../purchases/replies.js';
 
 export const meReply = describeObject({
   ...memberProfileReply.properties,
@@ -32,15 +32,8 @@ export const meReply = describeObject({
   maxAge: describeNullable(INTEGER),
   email: describeNullable(STRING),
   phone: describeNullable(STRING),
-  entitlements: describeArray(
-    describeObject({ product: STRING, platform: STRING, purchasedAt: INSTANT }),
-  ),
-  perks: describeObject({
-    showAds: BOOLEAN,
-    hasUnlimitedCheers: BOOLEAN,
-    seesCheerSenders: BOOLEAN,
-    canChooseRadius: BOOLEAN,
-  }),
+  entitlements: describeArray(entitlementReply),
+  perks: perksReply,
   storeAccountToken: STRING,
   suspensionReason: describeNullable(STRING),
   confirmedWomanAt: INSTANT,

@@ -1,5 +1,7 @@
 import { STATUS_DELETED } from '@amikina/rules/profile';
 import { MEMBER_HIDDEN } from '@amikina/rules/socketEvents';
+import { isReportableMember } from '../../access/reports.js';
+import { hasBlocked } from '../../access/members.js';
 import { fetchPage } from '../../database/pagination.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { emitToMembers } from '../../realtime/rooms.js';
@@ -16,12 +18,13 @@ export const blockMember = (context, blockerId, blockedId) =>
     if (blockerId === blockedId) {
       throw createFieldRefusal('userId', 'You can’t block yourself.');
     }
-    const members = await lockMembers(transaction, [blockerId, blockedId]);
-    const blocked = members.find(member => member.id === blockedId);
-    // A member who was never verified has never been visible to anyone.
-    if (!blocked?.verifiedAt || blocked.status === STATUS_DELETED) {
-      throw createNotFoundRefusal();
-    }
+    await lockMembers(transaction, [blockerId, blockedId]);
+    await transaction.db
+      .selectFrom('members')
+      .select('id')
+      .where('id', '=', blockedId)
+      .where(isReportableMember(blockerId))
+      .executeTakeFirstOrThrow(createNotFoundRefusal);
     const inserted = await transaction.db
       .insertInto('blocks')
       .values({ blockerId, blockedId, createdAt: context.clock.now() })
@@ -51,8 +54,9 @@ export const listBlocks = (context, blockerId, cursor) =>
     context.db
       .selectFrom('blocks')
       .innerJoin('members', 'members.id', 'blocks.blockedId')
-      .select([
+      .select(eb => [
         'blocks.createdAt',
+        hasBlocked(eb.ref('members.id'), blockerId).as('isMutual'),
         selectMemberSummary('blocks.blockedId').as('member'),
       ])
       .where('blocks.blockerId', '=', blockerId)
@@ -65,6 +69,7 @@ export const listBlocks = (context, blockerId, cursor) =>
       ],
       presentRow: row => ({
         ...presentMemberSummary(context, row.member),
+        ...(row.isMutual && { photo: null }),
         createdAt: row.createdAt,
       }),
     },
