@@ -18,19 +18,18 @@ export function createPushAppStandIns(services, { deviceId }) {
   const deliverMessage = message =>
     handlers.forEach(handler => handler(message));
 
-  const collectMessages = () =>
-    pushService.post('/collect', {}).then(
-      response => response.data.forEach(deliverMessage),
-      // The device is offline; the service keeps the messages for the next poll.
-      () => {},
-    );
+  // A request fails while the device is offline; both callers run again later.
+  const tryPost = path => pushService.post(path, {}).catch(() => undefined);
+
+  const collectMessages = async () =>
+    (await tryPost('/collect'))?.data.forEach(deliverMessage);
 
   const pushGateway = {
     token,
     deliverMessage,
 
     async register() {
-      await pushService.post('/register', {});
+      await tryPost('/register');
       return { token, platform: 'ios' };
     },
 

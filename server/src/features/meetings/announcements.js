@@ -56,7 +56,7 @@ const announceAction = async (
     actorId: actor.id,
   });
   if (mail) {
-    await queueMemberMail(transaction, peerId, mail);
+    await queueMemberMail(transaction, peerId, { ...mail, actorId: actor.id });
   }
 };
 

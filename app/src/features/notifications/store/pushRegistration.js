@@ -14,10 +14,9 @@ export const startPushRegistration = session => {
       savedToken = registration.token;
     }
   };
-  const startSync = () => syncToken().catch(session.reportError);
 
-  startSync();
-  return session.onReconnect(startSync);
+  // The socket connects at start and on each return, and only when online.
+  return session.socket.onConnect(() => syncToken().catch(session.reportError));
 };
 
 /** Either step alone stops delivery, so a failure of one does not skip the other. */
