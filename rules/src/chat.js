@@ -16,6 +16,10 @@ export const KIND_NOTICE = 'notice';
 /** A system line about joining or leaving, which never counts as unread. */
 export const KIND_MEMBERSHIP = 'membership';
 
+export const STATE_QUEUED = 'queued';
+export const STATE_SENT = 'sent';
+export const STATE_FAILED = 'failed';
+
 /** Socket event: the message, after its card changed or it was removed. */
 export const MESSAGE_UPDATED = 'message:updated';
 /** Socket event `{ conversationId }`: she gained it, or its details changed. */
@@ -66,6 +70,10 @@ export const typingSchema = defineObject({
 export const messagePageQuerySchema = pageQuerySchema.shape({
   afterSeq: seqField,
 });
+
+/** Whether `message` adds to the badge of `memberId` until she reads it. */
+export const isUnreadFor = (message, memberId) =>
+  message.senderId !== memberId && message.kind !== KIND_MEMBERSHIP;
 
 /** The one-line form of a message, for chat previews and notifications. */
 export const summarizeMessage = ({

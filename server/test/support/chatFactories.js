@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { runInTransaction } from '../../src/database/transaction.js';
 import {
   addConversationMember,
   createEventConversation,
@@ -46,3 +47,16 @@ export const createMessage = (context, sender, conversationId, text, fields) =>
     { memberId: sender.id, sessionId: sender.sessionId },
     { clientId: randomUUID(), conversationId, text, ...fields },
   );
+
+/** Sends "Message 1" to "Message `count`" as `sender`. */
+export const createMessages = (context, sender, conversationId, count) =>
+  runInTransaction(context, async transaction => {
+    for (let number = 1; number <= count; number++) {
+      await createMessage(
+        transaction,
+        sender,
+        conversationId,
+        `Message ${number}`,
+      );
+    }
+  });

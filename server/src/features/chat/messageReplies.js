@@ -1,4 +1,4 @@
-import { KIND_MESSAGE } from '@amikina/rules/chat';
+import { KIND_MESSAGE, STATE_SENT } from '@amikina/rules/chat';
 import { DELETED_MEMBER_NAME, STATUS_DELETED } from '@amikina/rules/profile';
 import { expressionBuilder, sql } from 'kysely';
 import {
@@ -77,7 +77,7 @@ export const presentMessage = (context, row) => {
     imageUrl: photo?.url ?? null,
     meetSuggestion: isRemoved ? null : row.meetSuggestion,
     isRemoved,
-    state: 'sent',
+    state: STATE_SENT,
     createdAt: new Date(row.createdAt).toISOString(),
   };
 };
