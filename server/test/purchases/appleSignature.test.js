@@ -3,6 +3,7 @@ import { createHash, X509Certificate } from 'node:crypto';
 import { test } from 'node:test';
 import { APPLE_ROOT_CERTIFICATE } from '../../src/adapters/stores/appleRootCertificate.js';
 import { createSignedDataReader } from '../../src/adapters/stores/appleSignature.js';
+import { APPLE_PUBLIC_X5C } from './support/applePublicChain.js';
 import {
   createCertificateChain,
   generateEcKeys,
@@ -27,6 +28,15 @@ test('the bundled root has the fingerprint of Apple Root CA - G3', () => {
     createHash('sha256').update(raw).digest('hex'),
     '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179',
   );
+});
+
+test("a forgery with Apple's public chain passes the chain check and fails at the signature", async () => {
+  const jws = await chain.signPayload(PAYLOAD, {
+    header: { x5c: APPLE_PUBLIC_X5C },
+  });
+  await assert.rejects(createSignedDataReader(APPLE_ROOT_CERTIFICATE)(jws), {
+    code: 'ERR_JWS_SIGNATURE_VERIFICATION_FAILED',
+  });
 });
 
 test('returns the payload of a correctly signed JWS', async () => {

@@ -55,11 +55,15 @@ export const createGooglePlayVerifier = ({
     clock,
   });
 
-  const callApi = async (method, path) => {
+  const callApi = async (method, path, jsonBody) => {
     const sendWithToken = accessToken =>
       sendStoreRequest(`${purchasesUrl}/${path}`, {
         method,
-        headers: { authorization: `Bearer ${accessToken}` },
+        headers: {
+          authorization: `Bearer ${accessToken}`,
+          ...(jsonBody && { 'content-type': 'application/json' }),
+        },
+        body: jsonBody,
         timeoutMs,
       });
     const response = await sendWithToken(await tokenSource.getToken());
@@ -108,6 +112,7 @@ export const createGooglePlayVerifier = ({
       const response = await callApi(
         'POST',
         `products/${sku}/tokens/${encodeURIComponent(storeTransactionId)}:acknowledge`,
+        '{}',
       );
       if (!response.ok) {
         throw toOutageRefusal(response);
