@@ -32,7 +32,14 @@ describe('the Shop', () => {
     await pressControl(/^Ad-free, 4,99 €/, 'radio');
     await pressControl('Buy Ad-free for 4,99 €');
     expect(screen.getByText('Yours since 10 March 2027')).toBeOnTheScreen();
-    expect(queryBuyButton()).toHaveAccessibleName(BUY_PREMIUM);
+  });
+
+  it('does not select Premium for her after she buys Ad-free', async () => {
+    await renderShop(createShopPhone());
+    await pressControl(/^Ad-free/, 'radio');
+    await pressControl('Buy Ad-free for 4,99 €');
+    expect(screen.getByRole('radio', { name: /^Premium/ })).not.toBeChecked();
+    expect(queryBuyButton()).toBeNull();
   });
 
   it('sells nothing while the prices load', async () => {

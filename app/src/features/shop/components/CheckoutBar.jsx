@@ -5,10 +5,9 @@ import { useIsOffline } from '../../../store/runtimeContext';
 import { useShopStore } from '../store/shopStore';
 
 /** `offer` is undefined while the prices load. */
-export const CheckoutBar = ({ offer }) => {
+export const CheckoutBar = ({ offer, onBuy }) => {
   const isOffline = useIsOffline();
   const operation = useShopStore(state => state.operation);
-  const buyProduct = useShopStore(state => state.buyProduct);
 
   return (
     <View style={styles.bar}>
@@ -24,7 +23,7 @@ export const CheckoutBar = ({ offer }) => {
         }
         isBusy={!offer || operation === 'buying'}
         isDisabled={isOffline || operation === 'restoring'}
-        onPress={() => buyProduct(offer.product)}
+        onPress={onBuy}
       />
     </View>
   );

@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.badge,
     backgroundColor: palette.hairline,
   },
-  benefits: { gap: spacing.sm },
+  benefits: { gap: spacing.sm, marginTop: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tick: {
     width: 24,

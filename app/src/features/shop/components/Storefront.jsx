@@ -33,8 +33,14 @@ export const Storefront = ({ benefit }) => {
   const me = useMe();
   const isOffline = useIsOffline();
   const claims = useClaimStore(state => state.claims);
-  const { prices, priceStatus, operation, loadPrices, restorePurchases } =
-    useShopStore();
+  const {
+    prices,
+    priceStatus,
+    operation,
+    loadPrices,
+    buyProduct,
+    restorePurchases,
+  } = useShopStore();
   const [chosenProduct, setChosenProduct] = useState(null);
 
   useEffect(() => {
@@ -45,9 +51,10 @@ export const Storefront = ({ benefit }) => {
 
   const offers = listOffers({ me, claims, prices, benefit });
   const purchasableOffers = offers.filter(isPurchasable);
-  const selectedOffer =
-    purchasableOffers.find(offer => offer.product === chosenProduct) ??
-    purchasableOffers[0];
+  // Once the chosen product is bought, nothing else is selected on her behalf.
+  const selectedOffer = chosenProduct
+    ? purchasableOffers.find(offer => offer.product === chosenProduct)
+    : purchasableOffers[0];
   const isPriceLoading =
     !isOffline &&
     priceStatus === 'loading' &&
@@ -60,6 +67,11 @@ export const Storefront = ({ benefit }) => {
     if (operation !== 'buying') {
       setChosenProduct(product);
     }
+  };
+
+  const handleBuy = () => {
+    setChosenProduct(selectedOffer.product);
+    buyProduct(selectedOffer.product);
   };
 
   return (
@@ -91,7 +103,7 @@ export const Storefront = ({ benefit }) => {
         />
       </ShopPage>
       {(selectedOffer || isPriceLoading) && (
-        <CheckoutBar offer={selectedOffer} />
+        <CheckoutBar offer={selectedOffer} onBuy={handleBuy} />
       )}
     </>
   );
