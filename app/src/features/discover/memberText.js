@@ -10,14 +10,15 @@ export const listInterests = ({ interests, sharedInterests }) =>
       isShared: sharedInterests.includes(interest.key),
     }));
 
+export const listSharedInterests = member =>
+  listInterests(member).filter(interest => interest.isShared);
+
 export const formatDistance = distanceKm =>
   distanceKm === 0 ? 'In town' : `${distanceKm} km away`;
 
 /** Returns a sentence such as "You share Hiking, Coffee and Books", or ''. */
 export const describeSharedInterests = member => {
-  const labels = listInterests(member)
-    .filter(interest => interest.isShared)
-    .map(interest => interest.label);
+  const labels = listSharedInterests(member).map(interest => interest.label);
   if (labels.length === 0) {
     return '';
   }

@@ -1,4 +1,5 @@
 import { BLUR_COLUMN_COUNT } from '@amikina/rules/cheers';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
@@ -8,7 +9,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { Icon } from '../../../components/common';
-import { palette, radii, spacing } from '../../../constants/theme';
+import { gradients, palette, radii, spacing } from '../../../constants/theme';
 
 // In grid cells. Each colour reaches well into its neighbours.
 const SPOT_RADIUS = 1.5;
@@ -46,6 +47,7 @@ export const BlurredPortrait = ({ cheer: { id, blur } }) => {
           />
         ))}
       </Svg>
+      <LinearGradient colors={gradients.brand} style={styles.tint} />
       <View style={styles.emblem}>
         <Icon name="wave" size={32} color="onAccent" />
       </View>
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  tint: { position: 'absolute', inset: 0, opacity: 0.35 },
   emblem: {
     marginBottom: spacing.xxxl,
     padding: spacing.lg,

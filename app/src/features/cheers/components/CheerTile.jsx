@@ -97,8 +97,8 @@ export const CheerTile = ({ cheer, children }) => {
           <Photo photo={member.photo} style={StyleSheet.absoluteFill} />
           <TileCaption
             dayText={dayText}
-            title={`${member.firstName}, ${member.age}`}
-            subtitle={member.city.name}
+            title={member.firstName}
+            subtitle={`${member.age} · ${member.city.name}`}
           />
         </Touchable>
       ) : (

@@ -36,7 +36,7 @@ export const PortraitPair = ({ ownPhoto, friendPhoto }) => {
   useEffect(() => entrance.set(withSpring(1, ENTRANCE_SPRING)), [entrance]);
 
   const emblemStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: width * 0.55 }, { scale: entrance.get() }],
+    transform: [{ translateY: width * 0.65 }, { scale: entrance.get() }],
   }));
 
   const handleLayout = ({ nativeEvent: { layout } }) =>

@@ -43,7 +43,7 @@ export const NewFriendScreen = ({ navigation, route }) => {
         entering={FadeInDown.delay(TEXT_DELAY_MS)}
         style={styles.texts}
       >
-        <Text isHeading variant="display" color="accentStrong" align="center">
+        <Text isHeading variant="title" color="accentStrong" align="center">
           You both cheered!
         </Text>
         <Text color="inkSoft" align="center">

@@ -63,6 +63,7 @@ export const startCheerSync = session => {
 
   const handleMeChange = ({ me }, previous) => {
     if (!shallow(me?.perks, previous.me?.perks)) {
+      cheerStore.getState().setCapSheetVisible(false);
       refreshCheerLists(session);
       allowanceStore.getState().refresh();
     }

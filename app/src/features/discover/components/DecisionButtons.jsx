@@ -3,10 +3,15 @@ import { IconDisc } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useIsOffline } from '../../../store/runtimeContext';
 
-/** The skip and cheer discs, and a third with the props in `extraAction`. */
+/**
+ * The skip and cheer discs, and a third with the props in `extraAction`.
+ * `isLocked` ignores presses without dimming, so that a double tap cannot
+ * decide on the next card.
+ */
 export const DecisionButtons = ({
   member,
   isCompact,
+  isLocked = false,
   extraAction,
   onSkip,
   onCheer,
@@ -22,6 +27,7 @@ export const DecisionButtons = ({
         size={smallSize}
         label={`Skip ${member.firstName}`}
         isDisabled={isOffline}
+        disabled={isOffline || isLocked}
         onPress={onSkip}
       />
       <IconDisc
@@ -30,6 +36,7 @@ export const DecisionButtons = ({
         size={largeSize}
         label={`Cheer ${member.firstName}`}
         isDisabled={isOffline}
+        disabled={isOffline || isLocked}
         onPress={onCheer}
       />
       <IconDisc color="plum" size={smallSize} {...extraAction} />

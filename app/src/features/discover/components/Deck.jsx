@@ -35,6 +35,9 @@ const MOUNTED_CARD_COUNT = 2;
 const PREFETCHED_CARD_COUNT = 6;
 const OFFLINE_SKIP_MESSAGE = 'You can carry on once you’re back online.';
 
+const getDirection = (movement, member) =>
+  movement?.member === member ? movement.direction : 0;
+
 const PhotoPrefetch = ({ photos }) => {
   useEffect(() => {
     prefetchPhotos(photos.slice(0, 1));
@@ -63,7 +66,7 @@ export const Deck = () => {
 
   useFocusEffect(deck.refill);
 
-  const { cards, departure } = deck;
+  const { cards, arrival, departure } = deck;
   const [topCard, nextCard] = cards;
   const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
   const allowedDirections = [
@@ -102,9 +105,8 @@ export const Deck = () => {
             member={member}
             isCompact={isCompact}
             isTop={member === topCard}
-            exitDirection={
-              member === departure?.member ? departure.direction : 0
-            }
+            entryDirection={getDirection(arrival, member)}
+            exitDirection={getDirection(departure, member)}
             allowedDirections={allowedDirections}
             dragProgress={dragProgress}
             onSwipe={handleSwipe}
@@ -120,6 +122,7 @@ export const Deck = () => {
         <>
           <DecisionButtons
             member={topCard}
+            isLocked={departure !== null}
             isCompact={isCompact}
             extraAction={{
               icon: 'person',
@@ -147,16 +150,12 @@ export const Deck = () => {
 const styles = StyleSheet.create({
   deck: {
     flexGrow: 1,
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
-  },
-  compactDeck: {
-    gap: spacing.xs,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  compactDeck: { gap: spacing.xs, paddingTop: spacing.sm },
   cards: { flexGrow: 1, zIndex: 1 },
   buttons: { marginTop: spacing.xs },
   allowance: { minHeight: spacing.lg },

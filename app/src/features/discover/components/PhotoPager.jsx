@@ -9,15 +9,14 @@ import {
 import { Photo, Touchable } from '../../../components/common';
 import { palette, radii, spacing } from '../../../constants/theme';
 
-const WINDOW_HEIGHT_FRACTION = 0.52;
 const TOP_SHADE_COLORS = [palette.scrimLight, palette.transparent];
 
-export const PhotoPager = ({ photos, onOpen }) => {
-  const { width, height } = useWindowDimensions();
+export const PhotoPager = ({ photos, height, onOpen }) => {
+  const { width } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(0);
 
   return (
-    <View style={[styles.pager, { height: height * WINDOW_HEIGHT_FRACTION }]}>
+    <View style={[styles.pager, { height }]}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -33,7 +32,7 @@ export const PhotoPager = ({ photos, onOpen }) => {
             key={photo.id}
             label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => onOpen(index)}
-            style={{ width }}
+            style={{ width, height }}
           >
             <Photo photo={photo} style={StyleSheet.absoluteFill} />
           </Touchable>

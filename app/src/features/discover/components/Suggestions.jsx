@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
+  Badge,
   CachedList,
   EmptyState,
   IconDisc,
@@ -15,8 +16,8 @@ import { useCheerStore } from '../../cheers/store/cheerStore';
 import { useCheerGate } from '../../cheers/store/useCheerGate';
 import {
   describeMember,
-  describeSharedInterests,
   formatDistance,
+  listSharedInterests,
 } from '../memberText';
 import { useDeckStore } from '../store/deckStore';
 import { openCardProfile, useSuggestions } from '../store/discoverQueries';
@@ -49,9 +50,11 @@ const SuggestionRow = ({ member, guardCheer }) => {
           <Text variant="caption" color="inkFaint" numberOfLines={2}>
             {`${member.city.name} · ${formatDistance(member.distanceKm)}`}
           </Text>
-          <Text variant="small" weight="semibold" color="accentStrong">
-            {describeSharedInterests(member)}
-          </Text>
+          <View style={styles.interests}>
+            {listSharedInterests(member).map(({ key, label }) => (
+              <Badge key={key} label={label} />
+            ))}
+          </View>
         </View>
       </Touchable>
       {isCheered ? (
@@ -82,7 +85,27 @@ const SuggestionRow = ({ member, guardCheer }) => {
   );
 };
 
-const SuggestionList = ({ search, empty }) => {
+const NoSuggestions = ({ hasInterests }) => {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="sparkles"
+      title={hasInterests ? 'No suggestions just now' : 'What do you enjoy?'}
+      hint={
+        hasInterests
+          ? 'Nobody new here shares your interests yet. Change them, or try another city.'
+          : 'Add a few interests and we’ll suggest women who share them.'
+      }
+      action={{
+        label: hasInterests ? 'Edit interests' : 'Add interests',
+        onPress: () => navigation.navigate('EditMe'),
+      }}
+    />
+  );
+};
+
+export const Suggestions = () => {
+  const search = useDeckStore(state => state.search);
   const list = useSuggestions(search);
   const skippedIds = useDeckStore(state => state.skippedIds);
   const { allowanceText, guardCheer } = useCheerGate();
@@ -99,7 +122,7 @@ const SuggestionList = ({ search, empty }) => {
         items.length > 0 ? (
           <View style={styles.header}>
             <Text isHeading variant="overline" color="inkFaint">
-              Most in common
+              Interests you share
             </Text>
             <Text variant="caption" color="inkFaint">
               {allowanceText}
@@ -107,38 +130,7 @@ const SuggestionList = ({ search, empty }) => {
           </View>
         ) : null
       }
-      empty={empty}
-    />
-  );
-};
-
-const NO_INTERESTS_TEXTS = {
-  title: 'What do you enjoy?',
-  hint: 'Add a few interests and we’ll suggest women who share them.',
-};
-const NO_SUGGESTIONS_TEXTS = {
-  title: 'No suggestions just now',
-  hint: 'Nobody new here shares your interests yet. Add more, or try another city.',
-};
-
-export const Suggestions = () => {
-  const navigation = useNavigation();
-  const search = useDeckStore(state => state.search);
-  return (
-    <SuggestionList
-      search={search}
-      empty={
-        <EmptyState
-          icon="sparkles"
-          {...(search.interests.length === 0
-            ? NO_INTERESTS_TEXTS
-            : NO_SUGGESTIONS_TEXTS)}
-          action={{
-            label: 'Add interests',
-            onPress: () => navigation.navigate('EditMe'),
-          }}
-        />
-      }
+      empty={<NoSuggestions hasInterests={search.interests.length > 0} />}
     />
   );
 };
@@ -168,5 +160,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  interests: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: 2,
+  },
   cheered: { backgroundColor: palette.goodSoft },
 });

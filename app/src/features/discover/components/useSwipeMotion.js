@@ -22,7 +22,7 @@ const EXIT_TIMING = { duration: 240, easing: Easing.out(Easing.quad) };
 const RETURN_SPRING = { duration: 300, dampingRatio: 0.8 };
 
 /** Returns 1 or -1 for a drag or flick to the right or left, and 0 for no decision. */
-export const getSwipeDirection = ({ translationX, velocityX }, width) => {
+const getSwipeDirection = (translationX, velocityX, width) => {
   'worklet';
   const direction = Math.sign(translationX);
   const distance = Math.abs(translationX);
@@ -43,6 +43,7 @@ export const getSwipeDirection = ({ translationX, velocityX }, width) => {
  */
 export const useSwipeMotion = ({
   isTop,
+  entryDirection,
   exitDirection,
   allowedDirections,
   dragProgress,
@@ -52,7 +53,8 @@ export const useSwipeMotion = ({
 }) => {
   const { width } = useWindowDimensions();
   const isBehind = !isTop && !exitDirection;
-  const offsetX = useSharedValue(0);
+  const touchStartX = useSharedValue(0);
+  const offsetX = useSharedValue(entryDirection * width);
   const offsetY = useSharedValue(0);
   const growth = useSharedValue(isBehind ? 0 : 1);
   const lean = useDerivedValue(
@@ -83,13 +85,17 @@ export const useSwipeMotion = ({
   const pan = Gesture.Pan()
     .enabled(isTop)
     .activeOffsetX([-TAP_DISTANCE, TAP_DISTANCE])
-    .onUpdate(({ translationX, translationY }) => {
-      offsetX.set(translationX);
+    // The event's translationX leaves out the distance moved before activation.
+    .onBegin(({ absoluteX }) => touchStartX.set(absoluteX))
+    .onUpdate(({ absoluteX, translationY }) => {
+      offsetX.set(absoluteX - touchStartX.get());
       offsetY.set(translationY);
-      dragProgress.set(Math.min(1, Math.abs(translationX) / (width / 2)));
+      dragProgress.set(Math.min(1, Math.abs(offsetX.get()) / (width / 2)));
     })
-    .onEnd((event, isReleased) => {
-      const direction = isReleased ? getSwipeDirection(event, width) : 0;
+    .onEnd(({ absoluteX, velocityX }, isReleased) => {
+      const direction = isReleased
+        ? getSwipeDirection(absoluteX - touchStartX.get(), velocityX, width)
+        : 0;
       if (allowedDirections.includes(direction)) {
         offsetX.set(
           withTiming(direction * width * EXIT_WIDTH_FACTOR, EXIT_TIMING),

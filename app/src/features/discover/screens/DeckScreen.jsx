@@ -1,5 +1,5 @@
 import { DEFAULT_RADIUS_KM } from '@amikina/rules/perks';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Chip,
@@ -84,10 +84,16 @@ const BackHomeChip = () => {
   );
 };
 
-export const DeckScreen = () => {
+export const DeckScreen = ({ navigation }) => {
   const me = useMe();
   const [section, setSection] = useState('deck');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const refreshDeck = useDeckStore(state => state.refresh);
+
+  useEffect(
+    () => navigation.addListener('tabPress', refreshDeck),
+    [navigation, refreshDeck],
+  );
 
   return (
     <Screen

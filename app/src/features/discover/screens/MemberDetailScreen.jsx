@@ -4,9 +4,14 @@ import {
   RELATIONSHIP_NONE,
   RELATIONSHIP_SELF,
 } from '@amikina/rules/discover';
+import { NOT_FOUND } from '@amikina/rules/refusals';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {
   Banner,
   BarHeader,
@@ -24,10 +29,12 @@ import { UpcomingEvents } from '../../events/components/UpcomingEvents';
 import { DecisionButtons } from '../components/DecisionButtons';
 import { PhotoPager } from '../components/PhotoPager';
 import { ProfileSections } from '../components/ProfileSections';
+import { ProfileTitleBar } from '../components/ProfileTitleBar';
 import { SafetyMenu } from '../components/SafetyMenu';
 import { useDeckStore } from '../store/deckStore';
 import { useMemberProfile } from '../store/discoverQueries';
 
+const PHOTO_HEIGHT_FRACTION = 0.52;
 const UNDECIDED_RELATIONSHIPS = [
   RELATIONSHIP_NONE,
   RELATIONSHIP_CHEER_RECEIVED,
@@ -73,6 +80,11 @@ const MemberDetail = ({ member, onCheered }) => {
   );
   const skipCard = useDeckStore(state => state.skipCard);
   const [photoIndex, setPhotoIndex] = useState(null);
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
 
   const isSelf = member.relationship === RELATIONSHIP_SELF;
   const isUndecided =
@@ -90,8 +102,12 @@ const MemberDetail = ({ member, onCheered }) => {
       isFullBleed
       footer={!isSelf && !isUndecided && <ContactStatus member={member} />}
     >
-      <ScrollView>
-        <PhotoPager photos={member.photos} onOpen={setPhotoIndex} />
+      <Animated.ScrollView onScroll={handleScroll}>
+        <PhotoPager
+          photos={member.photos}
+          height={photoHeight}
+          onOpen={setPhotoIndex}
+        />
         <View style={styles.panelEdge} />
         {isUndecided && (
           <DecisionButtons
@@ -110,7 +126,12 @@ const MemberDetail = ({ member, onCheered }) => {
           <ProfileSections member={member} onOpenPhoto={setPhotoIndex} />
           <UpcomingEvents memberId={member.id} />
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
+      <ProfileTitleBar
+        title={member.firstName}
+        scrollOffset={scrollOffset}
+        photoHeight={photoHeight}
+      />
       <PhotoHeader right={!isSelf && <SafetyMenu member={member} />} />
       <PhotoViewer
         photos={member.photos}
@@ -122,7 +143,16 @@ const MemberDetail = ({ member, onCheered }) => {
 };
 
 export const MemberDetailScreen = ({ route }) => {
-  const profile = useMemberProfile(route.params.memberId);
+  const { memberId } = route.params;
+  const profile = useMemberProfile(memberId);
+  const removeFromDeck = useDeckStore(state => state.removeMembers);
+  const isUnavailable = profile.error?.code === NOT_FOUND.code;
+
+  useEffect(() => {
+    if (isUnavailable) {
+      removeFromDeck([memberId]);
+    }
+  }, [isUnavailable, memberId, removeFromDeck]);
 
   useSocketEvent(CHEERS_UPDATED, profile.refresh);
   useSocketEvent(CHEER_CREATED, profile.refresh);

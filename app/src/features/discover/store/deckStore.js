@@ -122,13 +122,18 @@ const createDecisionActions = (session, set, get) => {
           : null,
     }));
 
-  const restoreCard = member =>
+  const restoreCard = (member, direction) =>
     set(({ cards, skippedIds, lastSkipped }) => ({
       cards: [member, ...omitMember(cards, member.id)],
       skippedIds: skippedIds.filter(id => id !== member.id),
       lastSkipped: lastSkipped?.id === member.id ? null : lastSkipped,
       departure: null,
+      arrival: { member, direction },
     }));
+
+  // A page that is already in flight may hold only members who are now decided.
+  const loadAfterDecision = () =>
+    get().cards.length === 0 ? get().refresh() : get().refill();
 
   return {
     cheerCard: async member => {
@@ -139,9 +144,9 @@ const createDecisionActions = (session, set, get) => {
       const { sendCheer } = useCheerStore.getStore(session).getState();
       const { error } = await sendCheer(member.id);
       if (error && error.code !== NOT_FOUND.code) {
-        restoreCard(member);
+        restoreCard(member, DIRECTION_CHEER);
       }
-      get().refill();
+      loadAfterDecision();
     },
 
     skipCard: async member => {
@@ -153,15 +158,15 @@ const createDecisionActions = (session, set, get) => {
         if (error.code === NOT_FOUND.code) {
           session.hideMember(member.id);
         } else {
-          restoreCard(member);
+          restoreCard(member, DIRECTION_SKIP);
         }
       }
-      get().refill();
+      loadAfterDecision();
     },
 
     undoLastSkip: async () => {
       const member = get().lastSkipped;
-      restoreCard(member);
+      restoreCard(member, DIRECTION_SKIP);
       try {
         await sendSkipRequest(deleteSkip, member.id);
       } catch (error) {
@@ -189,6 +194,8 @@ export const useDeckStore = defineStore(session =>
       skippedIds: [],
       /** `{ member, direction }` of the card that is animating out. */
       departure: null,
+      /** `{ member, direction }` of the card that was last put back. */
+      arrival: null,
       ...createLoadActions(session, set, get),
       ...createDecisionActions(session, set, get),
     }),
