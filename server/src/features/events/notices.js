@@ -68,6 +68,7 @@ const notifyGuests = async (transaction, event, { subject, text, actorId }) => {
   pushNotice(transaction, guestIds, event, text);
   for (const guestId of guestIds) {
     await queueMemberMail(transaction, guestId, {
+      actorId: event.hostId,
       subject,
       text: `${event.title}\n\n${text}\n\nYou’re getting this because you joined the event on Amikina.\n`,
     });

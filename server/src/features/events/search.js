@@ -95,6 +95,11 @@ const chooseSearch = ({ date, category }) => {
   return category ? searchUpcomingInCategory : searchUpcoming;
 };
 
+const moveToDate = (row, date) =>
+  row.localStart.startsWith(date)
+    ? row
+    : { ...row, ...getOccurrenceOn(row, date) };
+
 /**
  * Lists the events within her radius of `cityId` (by default her search city),
  * soonest first. With `date`, each item shows its occurrence on that date.
@@ -123,10 +128,6 @@ export const searchEvents = async (context, viewer, filters) => {
   return buildPage(rows, {
     getCursorValues: row => [row.sortKey, row.id],
     presentRow: row =>
-      presentEvent(
-        context,
-        viewer,
-        date ? { ...row, ...getOccurrenceOn(row, date) } : row,
-      ),
+      presentEvent(context, viewer, date ? moveToDate(row, date) : row),
   });
 };

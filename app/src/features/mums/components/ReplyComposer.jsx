@@ -1,15 +1,12 @@
-import { newReplySchema } from '@amikina/rules/mums';
+import { MAX_POST_LENGTH, newReplySchema } from '@amikina/rules/mums';
+import { normalizeText } from '@amikina/rules/text';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  FormError,
-  IconDisc,
-  TextField,
-  UnsavedChangesGuard,
-} from '../../../components/common';
-import { spacing } from '../../../constants/theme';
+import { FormError, UnsavedChangesGuard } from '../../../components/common';
+import { palette, spacing } from '../../../constants/theme';
 import { useIsOffline } from '../../../store/runtimeContext';
 import { useAppForm } from '../../../utils/useAppForm';
+import { ComposerInput } from '../../chat/components/ComposerInput';
 
 /** The text stays in the field until `onSubmit({ text })` has resolved. */
 export const ReplyComposer = ({ onSubmit }) => {
@@ -22,38 +19,34 @@ export const ReplyComposer = ({ onSubmit }) => {
       reset();
     },
   });
-  const { field, fieldState } = useController({ control, name: 'text' });
+  const { field } = useController({ control, name: 'text' });
+  const hasText = normalizeText(field.value) !== '';
 
   return (
-    <>
+    <View style={styles.composer}>
       <FormError control={control} />
-      <View style={styles.row}>
-        <TextField
-          multiline
-          aria-label="Your reply"
-          placeholder="Write a reply"
-          value={field.value}
-          error={fieldState.error?.message}
-          readOnly={formState.isSubmitting}
-          onChangeText={field.onChange}
-          style={styles.field}
-          contentStyle={styles.input}
-        />
-        <IconDisc
-          icon="arrow-up"
-          label="Send reply"
-          tone="accent"
-          isDisabled={isOffline || formState.isSubmitting || !field.value.trim()}
-          onPress={submit}
-        />
-      </View>
+      <ComposerInput
+        label="Your reply"
+        placeholder="Write a reply"
+        sendLabel="Send reply"
+        value={field.value}
+        maxLength={MAX_POST_LENGTH}
+        readOnly={formState.isSubmitting}
+        canSend={hasText && !isOffline && !formState.isSubmitting}
+        onChangeText={field.onChange}
+        onSend={submit}
+      />
       <UnsavedChangesGuard control={control} />
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flex: 1 },
-  input: { maxHeight: 134 },
+  composer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
 });
