@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     ...REGIONAL_OPTIONS,
+    // Vite would otherwise compress the bundle again for every phone.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
     screenshot: 'only-on-failure',
     launchOptions: createLaunchOptions(),
   },
