@@ -9,15 +9,15 @@ const toVariants = (prefix, numbers) =>
 const FACE_VARIANTS = {
   hair: toVariants(
     'variant',
-    [13, 14, 15, 16, 18, 19, 21, 23, 24, 29, 32, 35, 42, 46, 48],
+    [13, 14, 15, 16, 18, 19, 21, 23, 24, 29, 32, 35, 42, 48],
   ),
   head: toVariants('variant', [2, 4]),
-  eyes: toVariants('variant', [2, 4, 6, 10, 11, 14, 21, 23]),
-  eyebrows: toVariants('variant', [2, 7]),
+  eyes: toVariants('variant', [2, 4, 6, 11, 21]),
+  eyebrows: toVariants('variant', [5, 7, 9]),
   nose: toVariants('variant', [2, 3, 4, 6]),
   glasses: toVariants('variant', [1, 3, 4]),
 };
-const MOUTHS = toVariants('happy', [1, 2, 3, 5]);
+const MOUTHS = toVariants('happy', [1, 3, 5]);
 
 const DARK_HAIR = ['2b2024', '3d2a26', '53332a'];
 const ANY_HAIR = [
@@ -93,7 +93,7 @@ const CLOTHING_PATTERNS = [
  * `random` chooses her expression and clothes for this picture.
  */
 export function drawFigure({ seed, age }, random) {
-  const faceRandom = createRandom(seed);
+  const faceRandom = createRandom(`face:${seed}`);
   const variants = { ...FACE_VARIANTS, ...faceRandom.pickOne(COMPLEXIONS) };
   const head = createAvatar(lorelei, {
     ...Object.fromEntries(
