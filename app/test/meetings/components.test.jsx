@@ -150,7 +150,7 @@ describe('MeetingCard', () => {
     await renderCard(SUGGESTION, true);
     expect(screen.queryByText('Accept')).toBeNull();
     await pressControl('Withdraw');
-    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText('Suggestion withdrawn')).toBeOnTheScreen();
   });
 
   test('a refused answer shows the reason', async () => {
@@ -180,7 +180,7 @@ describe('MeetingCard', () => {
     'isFirstMeeting=%s shows %i lines of safety advice',
     async (isFirstMeeting, expectedCount) => {
       await renderCard({ ...SUGGESTION, isFirstMeeting });
-      expect(screen.queryAllByText(/Keep it public/)).toHaveLength(
+      expect(screen.queryAllByText(/Meet in public/)).toHaveLength(
         expectedCount,
       );
     },

@@ -53,6 +53,7 @@ test('the other member receives the card with its message', async () => {
     timezone: 'Europe/Berlin',
     ...time,
     options: [time],
+    wasAgreed: false,
     isFirstMeeting: true,
   });
   assert.deepEqual(await collectEvents(sofiaSocket, MESSAGE_NEW), [message]);
@@ -218,4 +219,14 @@ test('a meeting is a first one until an agreed meeting has taken place', async (
     [earlier.isFirstMeeting, later.isFirstMeeting],
     [true, false],
   );
+});
+
+test('a counter to a meeting that has taken place starts a new thread', async () => {
+  const { lena, conversationId, meeting } =
+    await server.createChatWithMeeting();
+  context.clock.advanceTime(4 * DAY_MS);
+  const counter = await createSuggestion(context, lena, conversationId, {
+    replacesId: meeting.id,
+  });
+  assert.equal(counter.threadId, counter.id);
 });

@@ -46,13 +46,12 @@ const appendZoneLabel = (text, meeting, me) => {
   return zoneLabel ? `${text} (${zoneLabel})` : text;
 };
 
-/** Formats the start as "Tomorrow, 10:00". */
+/** Formats `option` as "Tomorrow, 10:00". */
+export const formatOption = (option, now) =>
+  `${formatOptionDay(option, now)}, ${formatTime(option.localDateTime)}`;
+
 export const formatRelativeStart = (meeting, me, now) =>
-  appendZoneLabel(
-    `${formatOptionDay(meeting, now)}, ${formatTime(meeting.localDateTime)}`,
-    meeting,
-    me,
-  );
+  appendZoneLabel(formatOption(meeting, now), meeting, me);
 
 /** Formats the start as "Saturday 13 March at 10:00", for text that is read later. */
 export const formatAbsoluteStart = (meeting, me) => {

@@ -64,17 +64,17 @@ const getInviteeId = async (context, viewer, { conversationId, photoId }) => {
   return peerId;
 };
 
-const hasPastMeeting = async ({ db, clock }, conversationId) =>
-  Boolean(
-    await db
-      .selectFrom('meetings')
-      .select('id')
-      .where('conversationId', '=', conversationId)
-      .where('startAt', '<', clock.now())
-      .where('status', '=', MEETING_ACCEPTED)
-      .limit(1)
-      .executeTakeFirst(),
-  );
+/** The threads of the conversation whose agreed meeting has taken place. */
+const listPastThreadIds = async ({ db, clock }, conversationId) => {
+  const rows = await db
+    .selectFrom('meetings')
+    .select('threadId')
+    .where('conversationId', '=', conversationId)
+    .where('status', '=', MEETING_ACCEPTED)
+    .where('expiresAt', '<=', clock.now())
+    .execute();
+  return rows.map(row => row.threadId);
+};
 
 /**
  * Closes the open suggestion in the thread of `replacesId` and returns the
@@ -105,12 +105,16 @@ const storeSuggestion = async (transaction, viewer, inviteeId, input) => {
   const now = transaction.clock.now();
   const { timezone } = await getCity(transaction, viewer.searchCityId);
   const optionTimes = resolveOptionTimes(meetSuggestion, timezone, now);
+  const pastThreadIds = await listPastThreadIds(transaction, conversationId);
+  const replacedThreadId =
+    replacesId &&
+    (await replaceOpenSuggestion(transaction, conversationId, replacesId));
+  const continuesThread =
+    replacedThreadId && !pastThreadIds.includes(replacedThreadId);
   const id = randomUUID();
   const meeting = {
     id,
-    threadId: replacesId
-      ? await replaceOpenSuggestion(transaction, conversationId, replacesId)
-      : id,
+    threadId: continuesThread ? replacedThreadId : id,
     conversationId,
     proposerId: viewer.id,
     inviteeId,
@@ -120,7 +124,7 @@ const storeSuggestion = async (transaction, viewer, inviteeId, input) => {
     timezone,
     optionTimes,
     expiresAt: optionTimes.at(-1),
-    isFirstMeeting: !(await hasPastMeeting(transaction, conversationId)),
+    isFirstMeeting: pastThreadIds.length === 0,
     createdAt: now,
   };
   const message = await sendMessage(

@@ -20,6 +20,7 @@ export const meetingReply = describeObject({
   timezone: STRING,
   ...TIME_PROPERTIES,
   options: describeArray(describeObject(TIME_PROPERTIES)),
+  wasAgreed: BOOLEAN,
   isFirstMeeting: BOOLEAN,
 });
 
@@ -44,6 +45,7 @@ export const presentMeeting = row => {
     timezone: row.timezone,
     ...options[0],
     options,
+    wasAgreed: Boolean(row.startAt),
     isFirstMeeting: row.isFirstMeeting,
   };
 };

@@ -11,6 +11,7 @@ import {
   useMeetingSharing,
 } from '../store/useMeetingSharing';
 import { ActionRow } from './ActionRow';
+import { AgreementHeader } from './AgreementHeader';
 import { SafetyNote } from './MeetingNote';
 import { MeetingSummary } from './MeetingSummary';
 
@@ -27,8 +28,11 @@ export const AgreedMeetingPanel = ({ meeting, onSuggestAnother }) => {
 
   return (
     <View style={styles.panel}>
-      <View style={styles.summary}>
-        <MeetingSummary meeting={meeting} title="It’s a plan!" />
+      <View style={styles.agreement}>
+        <AgreementHeader peer={meeting.peer} />
+        <View style={styles.summary}>
+          <MeetingSummary meeting={meeting} />
+        </View>
       </View>
       <View>
         <SettingRow
@@ -79,8 +83,9 @@ export const AgreedMeetingPanel = ({ meeting, onSuggestAnother }) => {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
-  summary: {
-    padding: spacing.md,
+  summary: { padding: spacing.md },
+  agreement: {
+    overflow: 'hidden',
     borderRadius: radii.tile,
     backgroundColor: palette.blush,
   },

@@ -11,7 +11,12 @@ import { Button } from '../../../components/common';
 import { palette, radii, spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
 import { formatDay, formatTime } from '../../../utils/dates';
-import { formatRelativeStart, hasEnded, hasStarted } from '../meetingTimes';
+import {
+  formatOption,
+  getZoneLabel,
+  hasEnded,
+  hasStarted,
+} from '../meetingTimes';
 import { useLatestCard } from '../store/meetingResponses';
 import { useCurrentTime } from '../store/useCurrentTime';
 import { ActionRow } from './ActionRow';
@@ -32,19 +37,25 @@ const CLOSED_APPEARANCES = {
   [MEETING_CANCELLED]: { icon: 'close', title: 'Cancelled', canRetry: true },
 };
 
+const getClosedAppearance = ({ status, wasAgreed }) =>
+  status === MEETING_CANCELLED && !wasAgreed
+    ? { icon: 'arrow-undo', title: 'Suggestion withdrawn' }
+    : CLOSED_APPEARANCES[status];
+
 const ClosedSuggestion = ({ meeting, now, canMessage, onSuggestAnother }) => {
-  const me = useMe();
-  const { icon, title, canRetry } = CLOSED_APPEARANCES[meeting.status];
-  const times = meeting.options.map(option =>
-    formatRelativeStart({ ...meeting, ...option }, me, now),
-  );
+  const { icon, title, canRetry } = getClosedAppearance(meeting);
+  const detailLines = [
+    meeting.place,
+    ...meeting.options.map(option => formatOption(option, now)),
+    getZoneLabel(meeting, useMe()),
+  ];
   return (
     <>
       <CardHeader
         isMuted
         icon={icon}
         title={title}
-        detail={[meeting.place, ...times].join('\n')}
+        detail={detailLines.filter(Boolean).join('\n')}
       />
       {canRetry && canMessage && (
         <ActionRow>

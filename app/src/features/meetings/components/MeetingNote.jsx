@@ -15,7 +15,7 @@ export const SafetyNote = () => (
   <MeetingNote
     icon="shield-checkmark"
     iconColor="good"
-    text="First meeting? Keep it public and tell someone where you’ll be."
+    text="First time? Meet in public and tell a friend."
   />
 );
 

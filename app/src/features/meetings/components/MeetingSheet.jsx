@@ -1,10 +1,16 @@
 import { useEffect, useRef } from 'react';
-import { Button, FormError, Sheet } from '../../../components/common';
+import {
+  Button,
+  FieldError,
+  FormError,
+  Sheet,
+} from '../../../components/common';
 import { buildFormValues, useSuggestionForm } from '../store/useSuggestionForm';
 import { FormSection } from './FormSection';
-import { MeetingNote } from './MeetingNote';
 import { PlaceField } from './PlaceField';
 import { TimesField } from './TimesField';
+
+const TIMES_HINT = 'Offer up to three times. She picks one.';
 
 /**
  * Composes a suggestion, or a counter to `replacedSuggestion`, and passes it to
@@ -44,6 +50,7 @@ export const MeetingSheet = ({
       onClose={onClose}
       footer={
         <>
+          <FieldError message={formState.errors.times?.message} />
           <FormError control={control} />
           <Button
             label="Send suggestion"
@@ -60,14 +67,11 @@ export const MeetingSheet = ({
           onKindSelected={() => setFocus('place')}
         />
       </FormSection>
-      <FormSection title="When" hint="Offer up to three times. She picks one.">
+      <FormSection
+        title="When"
+        hint={zoneLabel ? `${TIMES_HINT} All in ${zoneLabel}.` : TIMES_HINT}
+      >
         <TimesField control={control} today={today} />
-        {zoneLabel && (
-          <MeetingNote
-            icon="globe-outline"
-            text={`Times are in ${zoneLabel}.`}
-          />
-        )}
       </FormSection>
     </Sheet>
   );

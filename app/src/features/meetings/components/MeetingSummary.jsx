@@ -2,43 +2,55 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
-import { formatRelativeStart } from '../meetingTimes';
+import {
+  formatOption,
+  formatRelativeStart,
+  getZoneLabel,
+} from '../meetingTimes';
 import { useCurrentTime } from '../store/useCurrentTime';
 import { DateTile } from './DateTile';
 
-const useStartText = meeting =>
-  formatRelativeStart(meeting, useMe(), useCurrentTime());
-
 /** The accessible name of a control that opens `meeting`. */
-export const useMeetingLabel = meeting =>
-  `Meeting with ${meeting.peer.firstName}, ${useStartText(meeting)}, ${meeting.place}`;
+export const useMeetingLabel = meeting => {
+  const start = formatRelativeStart(meeting, useMe(), useCurrentTime());
+  return `Meeting with ${meeting.peer.firstName}, ${start}, ${meeting.place}`;
+};
 
 /** The time and place of an agreed meeting, for a blush surface. */
-export const MeetingSummary = ({ meeting, title, isCompact = false }) => (
-  <View style={styles.summary}>
-    <DateTile localDateTime={meeting.localDateTime} />
-    <View style={styles.text}>
-      {Boolean(title) && (
+export const MeetingSummary = ({ meeting, title, isCompact = false }) => {
+  const zoneLabel = getZoneLabel(meeting, useMe());
+  const now = useCurrentTime();
+  return (
+    <View style={styles.summary}>
+      <DateTile localDateTime={meeting.localDateTime} />
+      <View style={styles.text}>
+        {Boolean(title) && (
+          <Text
+            variant="small"
+            weight="bold"
+            color="accentStrong"
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        )}
+        <Text weight="bold">{formatOption(meeting, now)}</Text>
+        {zoneLabel && (
+          <Text variant="caption" weight="bold">
+            {zoneLabel}
+          </Text>
+        )}
         <Text
           variant="small"
-          weight="bold"
-          color="accentStrong"
-          numberOfLines={1}
+          color="inkSoft"
+          numberOfLines={isCompact ? 1 : undefined}
         >
-          {title}
+          {meeting.place}
         </Text>
-      )}
-      <Text weight="bold">{useStartText(meeting)}</Text>
-      <Text
-        variant="small"
-        color="inkSoft"
-        numberOfLines={isCompact ? 1 : undefined}
-      >
-        {meeting.place}
-      </Text>
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   summary: {

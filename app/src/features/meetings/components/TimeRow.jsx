@@ -13,6 +13,9 @@ import {
 import { useServices } from '../../../store/runtimeContext';
 import { formatDay, toCalendarDate } from '../../../utils/dates';
 
+export const TIME_ROW_HEIGHT = 52;
+
+const BORDER_WIDTH = 1;
 const INITIAL_TIME = '18:00';
 
 const PickerCell = ({
@@ -110,7 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.outline,
     borderRadius: radii.control,
   },
@@ -118,7 +121,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 50,
+    minHeight: TIME_ROW_HEIGHT - 2 * BORDER_WIDTH,
     paddingLeft: spacing.md,
   },
   dayCell: { flexGrow: 1, flexShrink: 1 },

@@ -1,16 +1,17 @@
 import { MAX_MEETING_OPTIONS } from '@amikina/rules/meetings';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Button, FieldError } from '../../../components/common';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/common';
+import { spacing } from '../../../constants/theme';
 import { listQuickTimes } from '../quickTimes';
 import { BLANK_TIME, isBlankTime } from '../store/useSuggestionForm';
 import { ChoiceRail } from './ChoiceRail';
 import { QuickTimeTile } from './QuickTimeTile';
-import { TimeRow } from './TimeRow';
+import { TIME_ROW_HEIGHT, TimeRow } from './TimeRow';
 
 /** Quick times above the rows of pickers. A quick time fills a row, which she can then adjust. */
 export const TimesField = ({ control, today }) => {
-  const { field, fieldState } = useController({ control, name: 'times' });
+  const { field } = useController({ control, name: 'times' });
   const rows = field.value;
   const enteredRows = rows.filter(row => !isBlankTime(row));
   const hasBlankRow = enteredRows.length < rows.length;
@@ -52,30 +53,39 @@ export const TimesField = ({ control, today }) => {
   return (
     <>
       <ChoiceRail>{listQuickTimes(today).map(renderQuickTime)}</ChoiceRail>
-      {rows.map((row, index) => (
-        <TimeRow
-          key={index}
-          position={index + 1}
-          value={row}
-          today={today}
-          onChange={newRow => replaceRow(index, newRow)}
-          onRemove={enteredRows.length > 0 ? () => removeRow(index) : undefined}
-        />
-      ))}
-      <FieldError message={fieldState.error?.message} />
-      {!hasBlankRow && !isFull && (
-        <Button
-          tone="text"
-          icon="add"
-          label="Add another time"
-          onPress={() => field.onChange([...rows, BLANK_TIME])}
-          style={styles.addButton}
-        />
-      )}
+      <View style={styles.rows}>
+        {rows.map((row, index) => (
+          <TimeRow
+            key={index}
+            position={index + 1}
+            value={row}
+            today={today}
+            onChange={newRow => replaceRow(index, newRow)}
+            onRemove={
+              enteredRows.length > 0 ? () => removeRow(index) : undefined
+            }
+          />
+        ))}
+        {!hasBlankRow && !isFull && (
+          <Button
+            tone="text"
+            icon="add"
+            label="Add another time"
+            onPress={() => field.onChange([...rows, BLANK_TIME])}
+            style={styles.addButton}
+          />
+        )}
+      </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  // Reserved, so that adding a row does not move the quick times under her finger.
+  rows: {
+    gap: spacing.sm,
+    minHeight:
+      MAX_MEETING_OPTIONS * (TIME_ROW_HEIGHT + spacing.sm) - spacing.sm,
+  },
   addButton: { alignSelf: 'flex-start' },
 });
