@@ -151,3 +151,10 @@ export const eventFiltersSchema = pageQuerySchema.shape({
 export const invitationSchema = defineObject({
   userId: defineId().required('Choose a friend to invite.'),
 });
+
+/** Socket event from the phone: send her `event:updated` for the event she has open. */
+export const EVENT_WATCH = 'event:watch';
+
+export const eventWatchSchema = defineObject({
+  eventId: defineId().required('Choose an event.'),
+});

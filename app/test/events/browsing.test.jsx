@@ -1,3 +1,4 @@
+import { EVENT_WATCH } from '@amikina/rules/events';
 import { EVENT_FULL } from '@amikina/rules/refusals';
 import { EVENT_UPDATED, ME_UPDATED } from '@amikina/rules/socketEvents';
 import { screen } from '@testing-library/react-native';
@@ -93,6 +94,15 @@ describe('the event detail', () => {
     );
     expect(screen.getByText('Friday 30 April 2027')).toBeOnTheScreen();
     expect(screen.getByText('19:00 · Monthly on the 31st')).toBeOnTheScreen();
+  });
+
+  test('asks the server for updates to the event', async () => {
+    const event = buildEvent();
+    const phone = await renderDetail(event);
+    expect(phone.emitter.sent).toContainEqual({
+      event: EVENT_WATCH,
+      payload: { eventId: event.id },
+    });
   });
 
   test('offers the group chat once she has joined', async () => {

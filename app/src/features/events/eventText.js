@@ -13,6 +13,9 @@ export const RECURRENCE_LABELS = {
   monthly: 'Monthly',
 };
 
+export const joinParts = (parts, separator = ' · ') =>
+  parts.filter(Boolean).join(separator);
+
 /** Formats the day of a wall-clock time with a date-fns `pattern`. */
 export const formatLocalDay = (localDateTime, pattern) =>
   format(parseISO(localDateTime.slice(0, 10)), pattern);
@@ -28,10 +31,10 @@ export const formatRecurrence = ({ recurrence, firstLocalStart }) => {
   }
 };
 
-export const formatAttendance = ({ participantCount, capacity }) =>
-  capacity
-    ? `${participantCount} of ${capacity} going`
-    : `${participantCount} going`;
+export const formatAttendance = event => {
+  const count = joinParts([event.participantCount, event.capacity], ' of ');
+  return `${count} ${isUpcomingEvent(event) ? 'going' : 'joined'}`;
+};
 
 export const formatFreePlaces = event => {
   if (!isUpcomingEvent(event)) {
@@ -45,6 +48,3 @@ export const formatFreePlaces = event => {
     ? 'No places left'
     : `${formatCount(freeCount, 'place', 'places')} left`;
 };
-
-export const joinParts = (parts, separator = ' · ') =>
-  parts.filter(Boolean).join(separator);

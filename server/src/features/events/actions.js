@@ -15,16 +15,13 @@ import {
   lockActiveViewer,
   lockVisibleEvent,
 } from './locks.js';
-import {
-  announceCancellation,
-  announceChange,
-  emitEventUpdate,
-} from './notices.js';
+import { announceCancellation, announceChange } from './notices.js';
 import {
   assertFutureStart,
   buildScheduleColumns,
   rescheduleEvent,
 } from './schedule.js';
+import { emitEventUpdate } from './watchers.js';
 
 const attachEventPhoto = async (transaction, hostId, photoId) => {
   if (!photoId) {

@@ -18,12 +18,9 @@ import {
   selectMemberSummary,
 } from '../members/replies.js';
 import { assertHost, assertUpcoming, lockVisibleEvent } from './locks.js';
-import {
-  announceInvitation,
-  emitEventUpdate,
-  emitRoleUpdate,
-} from './notices.js';
+import { announceInvitation } from './notices.js';
 import { getEvent } from './queries.js';
+import { emitEventUpdate, emitRoleUpdate } from './watchers.js';
 
 const ATTENDANCE_FIELDS = ['participants', 'participantCount', 'status'];
 

@@ -1,9 +1,6 @@
 import { ROLE_PARTICIPANT } from '@amikina/rules/events';
 import { NOTIFY_EVENTS } from '@amikina/rules/notifications';
-import { EVENT_UPDATED } from '@amikina/rules/socketEvents';
-import { isUnblockedPair } from '../../access/members.js';
 import { queueMemberMail } from '../../jobs/mail.js';
-import { emitToMembers } from '../../realtime/rooms.js';
 import { formatLocalDateTime } from '../../time/wallClock.js';
 import { postNotice } from '../chat/actions.js';
 import { notifyMembers } from '../notifications/notifyMembers.js';
@@ -14,41 +11,15 @@ const RECURRENCE_SUFFIXES = {
   monthly: ' (repeats monthly)',
 };
 
-const listMemberIds = async ({ db }, event, condition) => {
+const listGuestIds = async ({ db }, eventId) => {
   const rows = await db
     .selectFrom('participations')
     .select('memberId')
-    .where('eventId', '=', event.id)
-    .where(condition)
+    .where('eventId', '=', eventId)
+    .where('role', '=', ROLE_PARTICIPANT)
     .execute();
   return rows.map(row => row.memberId);
 };
-
-/**
- * Tells the host, guests and invitees which reply fields of `event` changed,
- * except those who have a block with `actorId`.
- */
-export const emitEventUpdate = async (
-  context,
-  event,
-  changes,
-  actorId = event.hostId,
-) => {
-  const memberIds = await listMemberIds(context, event, eb =>
-    isUnblockedPair(actorId, eb.ref('participations.memberId')),
-  );
-  emitToMembers(context, [...new Set([actorId, ...memberIds])], EVENT_UPDATED, {
-    eventId: event.id,
-    changes,
-  });
-};
-
-/** Tells only `memberId` that her invitation to `event` was added or removed. */
-export const emitRoleUpdate = (context, event, memberId) =>
-  emitToMembers(context, [memberId], EVENT_UPDATED, {
-    eventId: event.id,
-    changes: ['role'],
-  });
 
 const pushNotice = (context, memberIds, event, body) =>
   notifyMembers(context, memberIds, {
@@ -61,9 +32,7 @@ const pushNotice = (context, memberIds, event, body) =>
 
 /** Sends `text` to the chat, by push and by mail, since a push alone may never arrive. */
 const notifyGuests = async (transaction, event, { subject, text, actorId }) => {
-  const guestIds = await listMemberIds(transaction, event, eb =>
-    eb('role', '=', ROLE_PARTICIPANT),
-  );
+  const guestIds = await listGuestIds(transaction, event.id);
   await postNotice(transaction, event.conversationId, { text, actorId });
   pushNotice(transaction, guestIds, event, text);
   for (const guestId of guestIds) {

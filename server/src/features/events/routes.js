@@ -114,29 +114,18 @@ export const eventRoutes = async (app, { context }) => {
     },
   });
 
-  app.post('/events/:id/cancel', {
-    schema: {
-      summary: 'Cancel her event',
-      params: idParamsSchema,
-      response: detailResponse,
-    },
-    handler: async ({ viewer, params }) => {
-      await cancelEvent(context, viewer, params.id);
-      return getEvent(context, viewer, params.id);
-    },
-  });
-
-  app.post('/events/:id/join', {
-    schema: {
-      summary: 'Join an event',
-      params: idParamsSchema,
-      response: detailResponse,
-    },
-    handler: async ({ viewer, params }) => {
-      await joinEvent(context, viewer, params.id);
-      return getEvent(context, viewer, params.id);
-    },
-  });
+  for (const [path, summary, runCommand] of [
+    ['/events/:id/join', 'Join an event', joinEvent],
+    ['/events/:id/cancel', 'Cancel her event', cancelEvent],
+  ]) {
+    app.post(path, {
+      schema: { summary, params: idParamsSchema, response: detailResponse },
+      handler: async ({ viewer, params }) => {
+        await runCommand(context, viewer, params.id);
+        return getEvent(context, viewer, params.id);
+      },
+    });
+  }
 
   app.post('/events/:id/leave', {
     schema: {

@@ -1,3 +1,4 @@
+import { isUpcomingEvent } from '@amikina/rules/events';
 import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
@@ -43,13 +44,17 @@ export const HostRow = ({ host }) => (
   </MemberLink>
 );
 
-export const Participants = ({ participants }) => {
+export const Participants = ({ event }) => {
+  const { participants } = event;
   const isVerified = useIsVerified();
   if (isVerified && !participants) {
     return null;
   }
   return (
-    <Section icon="people" title="Who’s going">
+    <Section
+      icon="people"
+      title={isUpcomingEvent(event) ? 'Who’s going' : 'Who joined'}
+    >
       <VerificationBanner text="The guest list opens once you’re verified." />
       <View style={styles.grid}>
         {participants?.map(member => (

@@ -19,7 +19,7 @@ import { EventActions } from '../components/EventActions';
 import { EventMenu } from '../components/EventMenu';
 import { EventOverview } from '../components/EventOverview';
 import { Participants } from '../components/EventPeople';
-import { useEvent } from '../store/eventQueries';
+import { useWatchedEvent } from '../store/useWatchedEvent';
 
 const Cover = ({ event }) =>
   event.photo ? (
@@ -54,13 +54,13 @@ const EventBody = ({ event }) => (
           </Text>
         </Section>
       )}
-      <Participants participants={event.participants} />
+      <Participants event={event} />
     </View>
   </>
 );
 
 export const EventDetailScreen = ({ route }) => {
-  const resource = useEvent(route.params.eventId);
+  const resource = useWatchedEvent(route.params.eventId);
   const event = resource.data;
 
   return (

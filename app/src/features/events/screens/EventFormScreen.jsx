@@ -89,7 +89,7 @@ const EventForm = ({ event }) => {
         control={control}
         name="place"
         label="Place"
-        hint="A public place is best. Only verified members see it."
+        hint="Somewhere public is best."
       />
       <StartField control={control} />
       <ChoiceField
