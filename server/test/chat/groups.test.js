@@ -4,6 +4,7 @@ import {
   CONVERSATION_REMOVED,
   CONVERSATION_TYPING,
   CONVERSATION_UPDATED,
+  MESSAGE_PAGE_SIZE,
 } from '@amikina/rules/chat';
 import { CONVERSATION_READ, MESSAGE_NEW } from '@amikina/rules/socketEvents';
 import {
@@ -12,7 +13,11 @@ import {
   updateEventConversation,
 } from '../../src/features/chat/actions.js';
 import { blockMember } from '../../src/features/safety/blocks.js';
-import { createGroupChat, createMessage } from '../support/chatFactories.js';
+import {
+  createGroupChat,
+  createMessage,
+  createMessages,
+} from '../support/chatFactories.js';
 import { createMember } from '../support/memberFactories.js';
 import {
   collectPushes,
@@ -164,6 +169,15 @@ test('a block takes her earlier unread message off the badge', async () => {
   await createMessage(context, bea, conversationId, 'Unread');
   await blockMember(context, anna.id, bea.id);
   assert.equal((await readInbox(server, anna)).unreadCount, 0);
+});
+
+test('history continues past more than a page of withheld messages', async () => {
+  const { anna, bea, conversationId } = await createGroup();
+  await createMessages(context, bea, conversationId, MESSAGE_PAGE_SIZE + 5);
+  await blockMember(context, anna.id, bea.id);
+  assert.deepEqual(await readTexts(server, anna, conversationId), [
+    'Cleo joined',
+  ]);
 });
 
 test('a read mark in a group is not shown to the others', async () => {

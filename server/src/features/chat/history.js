@@ -20,12 +20,31 @@ const defineMessageQuery = (name, narrowQuery) =>
       .orderBy('page.seq', 'desc');
   });
 
-const fetchMessagePage = defineMessageQuery('message_page', (query, param) =>
+const fetchMessageRange = defineMessageQuery('message_range', (query, param) =>
   query
     .where('messages.seq', '>', param('afterSeq', 'integer'))
     .where('messages.seq', '<', param('beforeSeq', 'integer'))
     .limit(sql.lit(MESSAGE_PAGE_SIZE + 1)),
 );
+
+/**
+ * Reads downwards from `beforeSeq` in bounded ranges, because the planner may
+ * sort all of an open range. One range is enough unless messages are withheld.
+ */
+const fetchMessagePage = async (context, values) => {
+  const rows = [];
+  let rangeSize = MESSAGE_PAGE_SIZE + 1;
+  let { beforeSeq } = values;
+  while (rows.length <= MESSAGE_PAGE_SIZE && beforeSeq > values.afterSeq + 1) {
+    const afterSeq = Math.max(values.afterSeq, beforeSeq - rangeSize - 1);
+    rows.push(
+      ...(await fetchMessageRange(context, { ...values, afterSeq, beforeSeq })),
+    );
+    beforeSeq = afterSeq + 1;
+    rangeSize *= 2;
+  }
+  return rows;
+};
 
 const fetchChangedMessages = defineMessageQuery(
   'changed_messages',
@@ -47,9 +66,8 @@ export const listMessages = async (
   { cursor, afterSeq = 0 },
 ) => {
   const conversation = await getConversation(context, viewer, conversationId);
-  const [beforeSeq] = cursor
-    ? decodeCursor(cursor, ['integer'])
-    : [conversation.lastSeq + 1];
+  const [cursorSeq] = cursor ? decodeCursor(cursor, ['integer']) : [Infinity];
+  const beforeSeq = Math.min(Number(cursorSeq), conversation.lastSeq + 1);
   const values = { viewerId: viewer.id, conversationId, afterSeq, beforeSeq };
   const [rows, changedRows] = await Promise.all([
     fetchMessagePage(context, values),

@@ -28,3 +28,10 @@ export const selectUnreadCount = viewerId =>
         .as('unread'),
     )
     .select(eb.fn.countAll().as('count'));
+
+/** Query, without a select list, for the message that `senderId` sent with `clientId`. */
+export const selectSentMessage = (db, senderId, clientId) =>
+  db
+    .selectFrom('messages')
+    .where('messages.senderId', '=', senderId)
+    .where('messages.clientId', '=', clientId);

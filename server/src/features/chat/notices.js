@@ -1,8 +1,10 @@
 import { KIND_NOTICE } from '@amikina/rules/chat';
 import { sql } from 'kysely';
-import { defineMessageAppend } from './appendMessage.js';
+import { createDraft, defineMessageAppend } from './appendMessages.js';
 
-const appendNotice = defineMessageAppend('post_notice', () => sql.lit(true));
+const appendNotices = defineMessageAppend('post_notice', {
+  condition: sql.lit(true),
+});
 
 /**
  * Adds the system line `text`, without a push. Pass `actorId` when the text
@@ -13,10 +15,12 @@ export const postNotice = async (
   conversationId,
   { text, actorId = null, kind = KIND_NOTICE },
 ) => {
-  await appendNotice(context, {
-    conversationId,
-    kind,
-    text,
-    senderId: actorId,
-  });
+  await appendNotices(context, [
+    createDraft(context, {
+      conversationId,
+      kind,
+      text,
+      senderId: actorId,
+    }),
+  ]);
 };

@@ -1,40 +1,19 @@
 import { KIND_MESSAGE } from '@amikina/rules/chat';
 import { BLOCKED } from '@amikina/rules/refusals';
-import { expressionBuilder } from 'kysely';
 import {
   canOpenConversation,
   canWriteInConversation,
   selectPeerId,
 } from '../../access/conversations.js';
-import {
-  ACCESS_VERIFIED,
-  isLiveSession,
-  loadViewer,
-} from '../../access/viewer.js';
+import { ACCESS_VERIFIED, loadViewer } from '../../access/viewer.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { createNotFoundRefusal, Refusal } from '../../Refusal.js';
 import { attachPhotos } from '../photos/actions.js';
-import { defineMessageAppend } from './appendMessage.js';
+import { createDraft } from './appendMessages.js';
 import { pushMessage } from './messagePush.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messageReplies.js';
-
-const eb = expressionBuilder();
-
-const selectSentMessage = (db, senderId, clientId) =>
-  db
-    .selectFrom('messages')
-    .where('messages.senderId', '=', senderId)
-    .where('messages.clientId', '=', clientId);
-
-const appendMemberMessage = defineMessageAppend('send_message', param => {
-  const senderId = param('senderId', 'uuid');
-  const duplicate = selectSentMessage(eb, senderId, param('clientId', 'uuid'));
-  return eb.and([
-    isLiveSession(param('sessionId', 'uuid')),
-    canWriteInConversation(senderId),
-    eb.not(eb.exists(duplicate.select('messages.id'))),
-  ]);
-});
+import { selectSentMessage } from './messageQueries.js';
+import { storeDraft } from './storeDraft.js';
 
 /** Returns the message that `senderId` already sent with `clientId`, or undefined. */
 export const findSentMessage = async (context, senderId, clientId) => {
@@ -69,7 +48,7 @@ export const getWritableConversation = async (
 
 const storeMessage = async (context, session, input, photo = null) => {
   const { clientId, conversationId, text = '', meetSuggestion = null } = input;
-  const delivery = await appendMemberMessage(context, {
+  const draft = createDraft(context, {
     kind: KIND_MESSAGE,
     senderId: session.memberId,
     sessionId: session.sessionId,
@@ -79,6 +58,7 @@ const storeMessage = async (context, session, input, photo = null) => {
     photo,
     meetSuggestion,
   });
+  const delivery = await storeDraft(context, draft);
   if (!delivery) {
     // The statement does not say which condition failed; these calls do.
     await loadViewer(context, session, ACCESS_VERIFIED);

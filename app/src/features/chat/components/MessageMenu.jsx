@@ -21,8 +21,8 @@ export const MessageMenu = ({
   const { accountId, services, showToast } = useSession();
   const { store, removeEntry } = useOutbox();
 
-  const copyText = useAction(async () => {
-    await services.system.copyText(message.text);
+  const copyText = useAction(async text => {
+    await services.system.copyText(text);
     showToast('Copied');
   });
 
@@ -40,7 +40,12 @@ export const MessageMenu = ({
     message.text && {
       label: 'Copy text',
       icon: 'copy-outline',
-      onPress: copyText.run,
+      onPress: () => copyText.run(message.text),
+    },
+    message.meetSuggestion && {
+      label: 'Copy place',
+      icon: 'copy-outline',
+      onPress: () => copyText.run(message.meetSuggestion.place),
     },
     message.photo && {
       label: 'View photo',

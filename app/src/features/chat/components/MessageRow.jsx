@@ -18,7 +18,8 @@ const MemberMessage = ({
   hasStatus,
   deliveryState,
   onSuggestAnother,
-  ...bubbleHandlers
+  onOpenPhoto,
+  onOpenMenu,
 }) => (
   <View style={[styles.message, isOwn && styles.own]}>
     {message.isRemoved && <RemovedBubble message={message} />}
@@ -27,7 +28,8 @@ const MemberMessage = ({
         message={message}
         isOwn={isOwn}
         startsGroup={startsGroup}
-        {...bubbleHandlers}
+        onOpenPhoto={onOpenPhoto}
+        onOpenMenu={onOpenMenu}
       />
     )}
     {message.meetSuggestion && (
@@ -35,6 +37,7 @@ const MemberMessage = ({
         message={message}
         isOwn={isOwn}
         conversation={conversation}
+        onLongPress={() => onOpenMenu(message)}
         onSuggestAnother={() => onSuggestAnother(message.meetSuggestion)}
       />
     )}

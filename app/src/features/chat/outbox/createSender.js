@@ -12,6 +12,7 @@ export const createSender = ({ queue, socket, uploadPhoto, timing }) => {
   const activeConversationIds = new Set();
 
   const uploadEntryPhoto = async ({ clientId, localPhoto }) => {
+    queue.setUploadProgress(clientId, 0);
     try {
       const photo = await uploadPhoto(localPhoto, {
         onProgress: progress => queue.setUploadProgress(clientId, progress),
