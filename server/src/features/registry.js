@@ -11,13 +11,13 @@ import { discoverJobs } from './discover/jobs.js';
 import { discoverRoutes } from './discover/routes.js';
 import { eventJobs } from './events/jobs.js';
 import { eventRoutes } from './events/routes.js';
+import { eventSocketHandlers } from './events/socketHandlers.js';
 import { meetingJobs } from './meetings/jobs.js';
 import { meetingRoutes } from './meetings/routes.js';
 import { meetingSocketHandlers } from './meetings/socketHandlers.js';
 import { moderationJobs } from './moderation/jobs.js';
 import { moderationRoutes } from './moderation/routes.js';
 import { mumRoutes } from './mums/routes.js';
-import { notificationJobs } from './notifications/jobs.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { photoSweepJob } from './photos/jobs.js';
 import { photoRoutes } from './photos/routes.js';
@@ -45,7 +45,11 @@ export const routePlugins = [
   moderationRoutes,
 ];
 
-export const socketHandlers = [...chatSocketHandlers, ...meetingSocketHandlers];
+export const socketHandlers = [
+  ...chatSocketHandlers,
+  ...meetingSocketHandlers,
+  ...eventSocketHandlers,
+];
 
 export const jobDefinitions = [
   memberMailJob,
@@ -57,7 +61,6 @@ export const jobDefinitions = [
   signInSweepJob,
   ...discoverJobs,
   ...meetingJobs,
-  ...notificationJobs,
   ...purchaseJobs,
   ...eventJobs,
   ...moderationJobs,

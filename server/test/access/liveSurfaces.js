@@ -8,6 +8,7 @@ import {
   getSurfaceKey,
   IN_DIRECT_CHAT,
   IN_GROUP_CHAT,
+  OPEN_TO_ALL,
   VISIBLE_TO_VIEWER,
 } from './probes.js';
 
@@ -210,4 +211,9 @@ export const LIVE_SURFACES = [
     IN_DIRECT_CHAT,
   ),
   defineSentEvent('conversation:read (group)', selectGroupChat, IN_GROUP_CHAT),
+  defineSentEvent(
+    'event:watch',
+    ({ friendEvent }) => ({ eventId: friendEvent.id }),
+    OPEN_TO_ALL,
+  ),
 ];
