@@ -4,11 +4,20 @@ export const getMemberRoom = memberId => `member:${memberId}`;
 export const getSessionRoom = sessionId => `session:${sessionId}`;
 
 /** Emits `event` to every socket of `memberIds` after the current transaction commits. */
-export const emitToMembers = (context, memberIds, event, payload = {}) => {
+export const emitToMembers = (
+  context,
+  memberIds,
+  event,
+  payload = {},
+  { exceptSocketId } = {},
+) => {
   // Socket.IO treats an empty room list as a broadcast to all sockets.
   if (memberIds.length > 0) {
     runAfterCommit(context, ({ io }) =>
-      io.to(memberIds.map(getMemberRoom)).emit(event, payload),
+      io
+        .to(memberIds.map(getMemberRoom))
+        .except(exceptSocketId ?? [])
+        .emit(event, payload),
     );
   }
 };
