@@ -149,3 +149,23 @@ test('a chat opens at its first unread message and stays there until she jumps',
 
   await expect(getBubble(phone, 'Still there?')).toBeInViewport();
 });
+
+test('catching up on many messages shows the first that she missed', async ({
+  server,
+  openPhone,
+}) => {
+  const { lena, sofia, conversationId } = await createLongChat(server, {
+    messageCount: 1,
+    readSeq: 1,
+  });
+  const phone = await openPhone(lena);
+  await openChat(phone, 'Sofia');
+  await expect(getBubble(phone, 'Message 1')).toBeVisible();
+  await phone.goOffline();
+  await createMessages(server.context, sofia, conversationId, 40);
+
+  await phone.goOnline();
+
+  await expect(getButton(phone, 'Jump to latest')).toBeVisible();
+  await expect(phone.page.getByText('New messages')).toBeInViewport();
+});

@@ -85,6 +85,7 @@ export function createSimulatedPhone({ serverUrl, accessToken }) {
         uploadPhoto({ client, services }, photo, options),
       async deletePhoto() {},
       onAck() {},
+      onFailure: entry => errors.push(entry),
       onError: error => errors.push(error),
       timing: FAST_TIMING,
     });

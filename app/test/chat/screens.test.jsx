@@ -1,4 +1,5 @@
 import { CONVERSATION_TYPING } from '@amikina/rules/chat';
+import { DAY_MS } from '@amikina/rules/durations';
 import { BLOCKED, INVALID, SERVER_ERROR } from '@amikina/rules/refusals';
 import { CONVERSATION_READ, MESSAGE_NEW } from '@amikina/rules/socketEvents';
 import { FlashList } from '@shopify/flash-list';
@@ -104,6 +105,32 @@ describe('Conversation', () => {
     await pressControl('Retry');
 
     expect(screen.getByText('Sent')).toBeOnTheScreen();
+  });
+
+  test('a message that fails after she has left the chat is announced', async () => {
+    state.sendFaults.push({ error: BLOCKED });
+    await renderChat();
+    await sendText('Hello');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('A message wasn’t sent.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Sofia, Not sent: Hello/)).toBeOnTheScreen();
+  });
+
+  test('an expired message that the server did get leaves the outbox', async () => {
+    state.sendFaults.push({ isAckLost: true });
+    const conversation = addConversation(state);
+    const { unmount } = await renderChat(conversation);
+    await sendText('Hello');
+    await advanceTime(ACK_DELAY_MS);
+    unmount();
+    jest.setSystemTime(Date.now() + DAY_MS);
+
+    const { session } = await renderChat(conversation);
+
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
+    expect(chatFeature.countUnsentMessages(session)).toBe(0);
   });
 
   test('over-long text is kept, explained and not sent', async () => {

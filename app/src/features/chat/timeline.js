@@ -8,8 +8,14 @@ export const ROW_NOTICE = 'notice';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-/** Gives an outbox entry the fields of a message. */
-export const toUnsentMessage = (entry, senderId) => ({
+/** True when `messages` holds the outbox `entry`, whose ack was then lost or is still on its way. */
+export const isEntrySent = (entry, messages, ownId) =>
+  messages.some(
+    message =>
+      message.clientId === entry.clientId && message.senderId === ownId,
+  );
+
+const toUnsentMessage = (entry, senderId) => ({
   ...entry,
   kind: KIND_MESSAGE,
   senderId,
@@ -52,17 +58,12 @@ export const buildTimeline = ({
   firstUnreadSeq,
   hasOlderMessages,
 }) => {
-  const sentClientIds = new Set(
-    messages
-      .filter(message => message.senderId === ownId)
-      .map(message => message.clientId),
-  );
   const timeline = [
     ...messages.filter(
       message => message.kind === KIND_MESSAGE || !message.isRemoved,
     ),
     ...entries
-      .filter(entry => !sentClientIds.has(entry.clientId))
+      .filter(entry => !isEntrySent(entry, messages, ownId))
       .map(entry => toUnsentMessage(entry, ownId)),
   ];
 

@@ -124,7 +124,10 @@ const deliverMessage = (
   { seq, senderName, recipientIds, title },
 ) => {
   const message = presentMessage(context, { ...draft, seq, senderName });
-  emitToMembers(context, recipientIds, MESSAGE_NEW, message);
+  // The socket that sent the message gets it in its ack.
+  emitToMembers(context, recipientIds, MESSAGE_NEW, message, {
+    exceptSocketId: draft.socketId,
+  });
   return { message, recipientIds, groupTitle: title };
 };
 

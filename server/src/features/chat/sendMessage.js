@@ -52,6 +52,7 @@ const storeMessage = async (context, session, input, photo = null) => {
     kind: KIND_MESSAGE,
     senderId: session.memberId,
     sessionId: session.sessionId,
+    socketId: session.socketId,
     clientId,
     conversationId,
     text,

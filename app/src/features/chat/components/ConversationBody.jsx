@@ -1,7 +1,7 @@
 import { summarizeMessage } from '@amikina/rules/chat';
 import { MESSAGE_NEW } from '@amikina/rules/socketEvents';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import {
   EmptyState,
@@ -12,35 +12,15 @@ import {
 import { useSession, useSocketEvent } from '../../../store/sessionContext';
 import { MeetingSheet } from '../../meetings/components/MeetingSheet';
 import { PinnedMeeting } from '../../meetings/components/PinnedMeeting';
-import { useFirstUnreadSeq, useMarkAsRead } from '../store/readMarks';
-import { useOutbox, useOutboxEntries } from '../store/sessionOutbox';
-import { buildTimeline } from '../timeline';
+import { useMarkAsRead } from '../store/readMarks';
+import { useOutbox } from '../store/sessionOutbox';
+import { useTimeline } from '../store/useTimeline';
 import { useOverlay } from '../useOverlay';
 import { ClosedChatNotice } from './ClosedChatNotice';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 import { Openers } from './Openers';
-
-const useTimeline = (thread, { id, peerReadSeq }) => {
-  const { messages } = thread;
-  const hasOlderMessages = thread.olderCursor !== null;
-  const { accountId: ownId } = useSession();
-  const entries = useOutboxEntries(id);
-  const firstUnreadSeq = useFirstUnreadSeq(thread);
-  return useMemo(
-    () =>
-      buildTimeline({
-        messages,
-        entries,
-        ownId,
-        peerReadSeq,
-        firstUnreadSeq,
-        hasOlderMessages,
-      }),
-    [messages, entries, ownId, peerReadSeq, firstUnreadSeq, hasOlderMessages],
-  );
-};
 
 const useIncomingAnnouncements = conversationId => {
   const { accountId } = useSession();

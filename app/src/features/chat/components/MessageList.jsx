@@ -10,7 +10,7 @@ import { MessageRow } from './MessageRow';
 const JUMP_BUTTON_DISTANCE = 300;
 
 // With more unread messages than fit on screen, the chat opens at the first.
-const MAX_UNREAD_ROWS_AT_BOTTOM = 6;
+const MAX_UNREAD_ROWS_AT_BOTTOM = 9;
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -21,11 +21,22 @@ const SCROLL_ANCHORING = {
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
-const findInitialIndex = rows => {
-  const index = rows.findIndex(row => row.isFirstUnread);
-  return index >= 0 && rows.length - index > MAX_UNREAD_ROWS_AT_BOTTOM
-    ? index
-    : undefined;
+/**
+ * The row index at which the list starts, or undefined for the bottom. It is
+ * decided anew when catching up brings an unread marker, unless she has scrolled up.
+ */
+const useStartIndex = (rows, isScrolledUp) => {
+  const [start, setStart] = useState({});
+  const markerIndex = rows.findIndex(row => row.isFirstUnread);
+  const markerKey = rows[markerIndex]?.key;
+  if (markerKey !== start.markerKey) {
+    const startsAtMarker =
+      markerKey &&
+      !isScrolledUp &&
+      rows.length - markerIndex > MAX_UNREAD_ROWS_AT_BOTTOM;
+    setStart({ markerKey, index: startsAtMarker ? markerIndex : start.index });
+  }
+  return start.index;
 };
 
 // Its height is constant, so the messages do not move when loading starts or ends.
@@ -52,9 +63,9 @@ const OlderMessagesHeader = ({ thread }) => (
 export const MessageList = ({ thread, rows, sendCount, ...rowProps }) => {
   const { accountId } = useSession();
   const listRef = useRef(null);
-  const [initialIndex] = useState(() => findInitialIndex(rows));
   // The newest seq when she scrolled up, or null while she is at the bottom.
   const [seqWhenScrolledUp, setSeqWhenScrolledUp] = useState(null);
+  const startIndex = useStartIndex(rows, seqWhenScrolledUp !== null);
 
   useEffect(() => {
     if (sendCount > 0) {
@@ -84,17 +95,17 @@ export const MessageList = ({ thread, rows, sendCount, ...rowProps }) => {
   return (
     <View style={styles.fill}>
       <FlashList
+        key={startIndex}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={startIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={thread.loadOlder}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
-        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<OlderMessagesHeader thread={thread} />}
         contentContainerStyle={styles.content}

@@ -15,7 +15,8 @@ const EXPIRED_REASON = 'We couldn’t send this for 24 hours.';
 /**
  * The durable queue of unsent messages. An entry is stored before it is sent
  * and removed only once the server has it; its client id makes resending safe.
- * `onAck(message)` runs just before an acknowledged entry is removed.
+ * `onAck(message)` runs just before an acknowledged entry is removed, and
+ * `onFailure(entry)` when an entry is refused or expires.
  *
  * `store` holds `{ entries, uploadProgress }`, the latter keyed by client id.
  */
@@ -27,6 +28,7 @@ export const createOutbox = ({
   uploadPhoto,
   deletePhoto,
   onAck,
+  onFailure,
   onError,
   timing = OUTBOX_TIMING,
 }) => {
@@ -63,8 +65,13 @@ export const createOutbox = ({
       ),
     );
 
-  const failEntry = (clientId, failureReason) =>
-    updateEntry(clientId, { state: STATE_FAILED, failureReason });
+  const failEntry = (clientId, failureReason) => {
+    const failed = listQueued().find(entry => entry.clientId === clientId);
+    if (failed) {
+      updateEntry(clientId, { state: STATE_FAILED, failureReason });
+      onFailure(failed);
+    }
+  };
 
   const removeEntry = clientId => {
     const removed = listEntries().find(entry => entry.clientId === clientId);

@@ -1,11 +1,9 @@
-import { isUnreadFor } from '@amikina/rules/chat';
 import { CONVERSATION_READ } from '@amikina/rules/socketEvents';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { defineStore } from '../../../store/defineStore';
 import { useIsForeground } from '../../../store/runtimeContext';
-import { useSession } from '../../../store/sessionContext';
 import { receiveReadMark } from './liveUpdates';
 
 /** Applies her read marks at once, and keeps those made offline until the socket connects. */
@@ -54,27 +52,4 @@ export const useMarkAsRead = ({ conversation, syncedSeq }) => {
       markRead(conversationId, syncedSeq);
     }
   }, [shouldMark, conversationId, syncedSeq, markRead]);
-};
-
-/**
- * The seq of the first message that she had not read, fixed once found. A
- * message that arrives live while she is looking does not count.
- */
-export const useFirstUnreadSeq = ({ conversation, messages, fetchedSeq }) => {
-  const { accountId } = useSession();
-  const [seqAtOpening] = useState(messages.at(-1)?.seq ?? 0);
-  const [firstUnreadSeq, setFirstUnreadSeq] = useState(null);
-
-  if (firstUnreadSeq === null && conversation) {
-    const firstUnread = messages.find(
-      message =>
-        message.seq > conversation.readSeq &&
-        message.seq <= Math.max(seqAtOpening, fetchedSeq ?? 0) &&
-        isUnreadFor(message, accountId),
-    );
-    if (firstUnread) {
-      setFirstUnreadSeq(firstUnread.seq);
-    }
-  }
-  return firstUnreadSeq;
 };

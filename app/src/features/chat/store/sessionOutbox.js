@@ -6,6 +6,18 @@ import { useSession } from '../../../store/sessionContext';
 import { createOutbox } from '../outbox/createOutbox';
 import { receiveMessage } from './liveUpdates';
 
+// The open chat shows the failure under the message itself.
+const showFailureToast = (session, { conversationId }) => {
+  if (session.getCurrentRoute()?.params?.conversationId !== conversationId) {
+    session.showToast('A message wasn’t sent.', {
+      action: {
+        label: 'View',
+        onPress: () => session.navigate('Conversation', { conversationId }),
+      },
+    });
+  }
+};
+
 export const getOutbox = memoizePerSession(session =>
   createOutbox({
     storage: session.storage,
@@ -15,6 +27,7 @@ export const getOutbox = memoizePerSession(session =>
     uploadPhoto: (photo, options) => uploadPhoto(session, photo, options),
     deletePhoto: session.services.photoFiles.deletePhoto,
     onAck: message => receiveMessage(session, message),
+    onFailure: entry => showFailureToast(session, entry),
     onError: session.reportError,
   }),
 );
