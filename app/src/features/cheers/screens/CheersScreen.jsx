@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   controls: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
 });

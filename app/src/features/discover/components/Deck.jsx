@@ -30,7 +30,9 @@ import { DraggableCard } from './DraggableCard';
 import { EmptyDeck } from './EmptyDeck';
 
 const COMPACT_WINDOW_HEIGHT = 700;
-const MIN_CARD_HEIGHT = 190;
+// Below this height the buttons move beside the card, which stays a portrait.
+const SHORT_WINDOW_HEIGHT = 620;
+const MIN_CARD_HEIGHT = 200;
 const MOUNTED_CARD_COUNT = 2;
 const PREFETCHED_CARD_COUNT = 6;
 const OFFLINE_SKIP_MESSAGE = 'You can carry on once you’re back online.';
@@ -45,9 +47,9 @@ const PhotoPrefetch = ({ photos }) => {
   return null;
 };
 
-const DeckPlaceholder = ({ deck }) => {
+const DeckPlaceholder = ({ deck, onOpenSearchArea }) => {
   if (!deck.hasMore) {
-    return <EmptyDeck />;
+    return <EmptyDeck onOpenSearchArea={onOpenSearchArea} />;
   }
   return deck.error ? (
     <ErrorState error={deck.error} onRetry={deck.refresh} />
@@ -56,7 +58,7 @@ const DeckPlaceholder = ({ deck }) => {
   );
 };
 
-export const Deck = () => {
+export const Deck = ({ onOpenSearchArea }) => {
   const session = useSession();
   const deck = useDeckStore();
   const isOffline = useIsOffline();
@@ -68,6 +70,7 @@ export const Deck = () => {
 
   const { cards, arrival, departure } = deck;
   const [topCard, nextCard] = cards;
+  const isShort = height < SHORT_WINDOW_HEIGHT;
   const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
   const allowedDirections = [
     ...(canCheer ? [DIRECTION_CHEER] : []),
@@ -97,29 +100,37 @@ export const Deck = () => {
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.deck, isCompact && styles.compactDeck]}
     >
-      <View style={[styles.cards, { minHeight: MIN_CARD_HEIGHT * fontScale }]}>
-        {!topCard && <DeckPlaceholder deck={deck} />}
-        {[nextCard, topCard, departure?.member].filter(Boolean).map(member => (
-          <DraggableCard
-            key={member.id}
-            member={member}
-            isCompact={isCompact}
-            isTop={member === topCard}
-            entryDirection={getDirection(arrival, member)}
-            exitDirection={getDirection(departure, member)}
-            allowedDirections={allowedDirections}
-            dragProgress={dragProgress}
-            onSwipe={handleSwipe}
-            onTap={handleOpen}
-            onExited={deck.endDeparture}
-          />
-        ))}
-        {cards.slice(MOUNTED_CARD_COUNT, PREFETCHED_CARD_COUNT).map(member => (
-          <PhotoPrefetch key={member.id} photos={member.photos} />
-        ))}
-      </View>
-      {topCard && (
-        <>
+      <View style={[styles.layout, isShort && styles.shortLayout]}>
+        <View
+          style={[styles.cards, { minHeight: MIN_CARD_HEIGHT * fontScale }]}
+        >
+          {!topCard && (
+            <DeckPlaceholder deck={deck} onOpenSearchArea={onOpenSearchArea} />
+          )}
+          {[nextCard, topCard, departure?.member]
+            .filter(Boolean)
+            .map(member => (
+              <DraggableCard
+                key={member.id}
+                member={member}
+                isCompact={isCompact}
+                isTop={member === topCard}
+                entryDirection={getDirection(arrival, member)}
+                exitDirection={getDirection(departure, member)}
+                allowedDirections={allowedDirections}
+                dragProgress={dragProgress}
+                onSwipe={handleSwipe}
+                onTap={handleOpen}
+                onExited={deck.endDeparture}
+              />
+            ))}
+          {cards
+            .slice(MOUNTED_CARD_COUNT, PREFETCHED_CARD_COUNT)
+            .map(member => (
+              <PhotoPrefetch key={member.id} photos={member.photos} />
+            ))}
+        </View>
+        {topCard && (
           <DecisionButtons
             member={topCard}
             isLocked={departure !== null}
@@ -131,17 +142,14 @@ export const Deck = () => {
             }}
             onSkip={handleSkip}
             onCheer={handleCheer}
-            style={styles.buttons}
+            style={isShort && styles.buttonColumn}
           />
-          <Text
-            variant="caption"
-            color="inkSoft"
-            align="center"
-            style={styles.allowance}
-          >
-            {allowanceText}
-          </Text>
-        </>
+        )}
+      </View>
+      {Boolean(topCard && allowanceText) && (
+        <Text variant="caption" color="inkSoft" align="center">
+          {allowanceText}
+        </Text>
       )}
     </ScrollView>
   );
@@ -153,10 +161,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   compactDeck: { gap: spacing.xs, paddingTop: spacing.sm },
-  cards: { flexGrow: 1, zIndex: 1 },
-  buttons: { marginTop: spacing.xs },
-  allowance: { minHeight: spacing.lg },
+  layout: { flexGrow: 1, gap: spacing.md },
+  shortLayout: { flexDirection: 'row' },
+  cards: { flexGrow: 1, flexShrink: 1, zIndex: 1 },
+  buttonColumn: { flexDirection: 'column-reverse', gap: spacing.lg },
 });

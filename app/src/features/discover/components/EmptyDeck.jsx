@@ -95,22 +95,32 @@ const Alternatives = ({ cities, widerRadiusKm, hasMembersWithoutFilters }) => {
   );
 };
 
-export const EmptyDeck = () => {
-  const { data } = useAlternatives(useDeckStore(state => state.search));
+export const EmptyDeck = ({ onOpenSearchArea }) => {
+  const { data, isLoading } = useAlternatives(
+    useDeckStore(state => state.search),
+  );
+  const hasSpareRoom = !isLoading && !data?.cities.length;
   return (
     <View style={styles.container}>
       <EmptyState
-        icon="compass"
+        icon={hasSpareRoom ? 'compass' : undefined}
         title="No more women nearby — widen the radius or try another city."
-        style={styles.message}
+        style={[styles.message, !hasSpareRoom && styles.compactMessage]}
       />
       {data && <Alternatives {...data} />}
+      <Button
+        label="Choose another city"
+        tone="secondary"
+        isCompact
+        onPress={onOpenSearchArea}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   container: { gap: spacing.lg, paddingBottom: spacing.sm },
-  message: { paddingVertical: spacing.sm },
+  message: { paddingHorizontal: spacing.sm, paddingBottom: 0 },
+  compactMessage: { paddingTop: spacing.sm },
   advice: { gap: spacing.sm },
 });

@@ -6,6 +6,8 @@ import { palette, radii, spacing } from '../../../constants/theme';
 import { formatDistance, listInterests } from '../memberText';
 import { NameAndAge } from './NameAndAge';
 
+// A face is usually in the upper part of a portrait.
+const FACE_POSITION = { top: '35%', left: '50%' };
 const FADE_COLORS = [palette.transparent, palette.scrimStrong];
 const FOOT_COLORS = [palette.scrimStrong, palette.scrimDeep];
 
@@ -38,15 +40,21 @@ export const MemberCard = memo(({ member, isCompact }) => {
   const sharedCount = member.sharedInterests.length;
   return (
     <View style={styles.card}>
-      <Photo photo={member.photos[0]} style={StyleSheet.absoluteFill} />
-      <View style={[styles.badges, styles.head, isCompact && styles.compact]}>
+      <Photo
+        photo={member.photos[0]}
+        contentPosition={FACE_POSITION}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        style={[styles.badges, styles.head, isCompact && styles.compactHead]}
+      >
         <Badge
           label={formatDistance(member.distanceKm)}
           icon="location"
           tone="scrim"
         />
         {member.isMum && <Badge label="Mum" icon="people" tone="scrim" />}
-        {sharedCount > 0 && (
+        {sharedCount > 0 && !isCompact && (
           <Badge
             label={`${sharedCount} in common`}
             icon="sparkles"
@@ -61,7 +69,7 @@ export const MemberCard = memo(({ member, isCompact }) => {
         />
         <LinearGradient
           colors={FOOT_COLORS}
-          style={[styles.foot, isCompact && styles.compact]}
+          style={[styles.foot, isCompact && styles.compactFoot]}
         >
           <View>
             <NameAndAge
@@ -107,7 +115,12 @@ const styles = StyleSheet.create({
   fade: { height: 56 },
   compactFade: { height: spacing.lg },
   foot: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
-  compact: { gap: spacing.xs, padding: spacing.md },
+  compactHead: { padding: spacing.sm },
+  compactFoot: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   unsharedBadge: { backgroundColor: palette.frost },
 });

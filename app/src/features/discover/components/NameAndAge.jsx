@@ -7,11 +7,12 @@ export const NameAndAge = ({ member, ...textProps }) => (
     <Text numberOfLines={1} style={styles.name} {...textProps}>
       {member.firstName}
     </Text>
-    <Text {...textProps}>{`, ${member.age}`}</Text>
+    <Text style={styles.age} {...textProps}>{`, ${member.age}`}</Text>
   </View>
 );
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });

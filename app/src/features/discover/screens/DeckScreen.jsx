@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Chip,
+  ChipGroup,
   IconTile,
   Screen,
   SegmentedControl,
@@ -29,8 +30,8 @@ const SECTIONS = [
 
 const describeSearchArea = ({ city, travelCity, radiusKm }) =>
   travelCity
-    ? `Visiting ${travelCity.name} · ${radiusKm} km`
-    : `Home · ${city.name} · ${radiusKm} km`;
+    ? `Visiting ${travelCity.name} · ${radiusKm}\u00a0km`
+    : `Home · ${city.name} · ${radiusKm}\u00a0km`;
 
 const hasCustomSearch = me =>
   me.travelCityId !== null ||
@@ -95,6 +96,8 @@ export const DeckScreen = ({ navigation }) => {
     [navigation, refreshDeck],
   );
 
+  const handleOpenSheet = () => setIsSheetVisible(true);
+
   return (
     <Screen
       header={
@@ -108,7 +111,7 @@ export const DeckScreen = ({ navigation }) => {
               icon="options"
               label="Search area"
               isMarked={hasCustomSearch(me)}
-              onPress={() => setIsSheetVisible(true)}
+              onPress={handleOpenSheet}
             />
           }
         />
@@ -121,11 +124,19 @@ export const DeckScreen = ({ navigation }) => {
           onChange={setSection}
           style={styles.sections}
         />
-        {me.isMum && <MumsChip />}
-        {me.travelCity && <BackHomeChip />}
+        {(me.isMum || me.travelCity) && (
+          <ChipGroup style={styles.chips}>
+            {me.isMum && <MumsChip />}
+            {me.travelCity && <BackHomeChip />}
+          </ChipGroup>
+        )}
         <VerificationBanner style={styles.banner} />
       </View>
-      {section === 'deck' ? <Deck /> : <Suggestions />}
+      {section === 'deck' ? (
+        <Deck onOpenSearchArea={handleOpenSheet} />
+      ) : (
+        <Suggestions />
+      )}
       <AdBanner placement="discover" />
       <SearchAreaSheet
         isVisible={isSheetVisible}
@@ -141,7 +152,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
   },
+  chips: { flexShrink: 1 },
   sections: { flexGrow: 1, flexBasis: 190 },
   banner: { flexBasis: '100%' },
 });
