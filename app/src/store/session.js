@@ -1,4 +1,8 @@
-import { STATUS_PENDING, STATUS_SUSPENDED } from '@amikina/rules/profile';
+import {
+  STATUS_ACTIVE,
+  STATUS_PENDING,
+  STATUS_SUSPENDED,
+} from '@amikina/rules/profile';
 import { SUSPENDED, UNVERIFIED } from '@amikina/rules/refusals';
 import { ME_UPDATED, MEMBER_HIDDEN } from '@amikina/rules/socketEvents';
 import { createBoundedCache } from '../services/boundedCache';
@@ -21,6 +25,17 @@ const STATUS_BY_REFUSAL_CODE = {
 const subscribeToOnline = (connection, listener) =>
   connection.subscribe((state, previous) => {
     if (previous.isOffline && !state.isOffline) {
+      listener();
+    }
+  });
+
+// The server withholds data from an unverified member, so approval makes the caches stale.
+const subscribeToApproval = (session, listener) =>
+  useMeStore.getStore(session).subscribe((state, previous) => {
+    if (
+      previous.me?.status === STATUS_PENDING &&
+      state.me?.status === STATUS_ACTIVE
+    ) {
       listener();
     }
   });
@@ -135,7 +150,7 @@ export const openSession = async (runtime, tokens, onRefused) => {
     onForegroundChange: listener =>
       appState.subscribe(state => listener(state.isForeground)),
 
-    /** Fires whenever socket events may have been missed. */
+    /** Fires whenever the app may have missed changes and should catch up. */
     onReconnect: reconnected.subscribe,
     onMemberHidden: memberHidden.subscribe,
 
@@ -153,6 +168,7 @@ export const openSession = async (runtime, tokens, onRefused) => {
         ),
         socket.onConnect(reconnected.emit),
         subscribeToOnline(connection, reconnected.emit),
+        subscribeToApproval(session, reconnected.emit),
         session.onForegroundChange(
           isForeground => isForeground && reconnected.emit(),
         ),

@@ -34,6 +34,15 @@ describe('MeScreen', () => {
     expect(screen.getByText('Photo 1 of 2')).toBeOnTheScreen();
   });
 
+  test('sets the travel city', async () => {
+    await renderMe();
+    await pressControl('Travel city, Not set');
+    await pressControl('City, Munich');
+    await pressControl(/^Vienna/, 'radio');
+    await pressControl('Apply');
+    expect(screen.getByLabelText('Travel city, Vienna')).toBeOnTheScreen();
+  });
+
   test('turns crash reports on', async () => {
     const { services } = await renderMe();
     fireEvent(screen.getByLabelText('Send crash reports'), 'valueChange', true);

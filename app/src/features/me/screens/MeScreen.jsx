@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   GroupedCard,
   ScrollScreen,
@@ -9,6 +10,7 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
 import { useServices } from '../../../store/runtimeContext';
+import { SearchAreaSheet } from '../../discover/components/SearchAreaSheet';
 import { PremiumCard } from '../../shop/components/PremiumCard';
 import { useShopEntry } from '../../shop/useShopEntry';
 import {
@@ -23,6 +25,7 @@ export const MeScreen = ({ navigation }) => {
   const me = useMe();
   const { crashReporter } = useServices();
   const { openShop } = useShopEntry();
+  const [isSearchAreaVisible, setIsSearchAreaVisible] = useState(false);
   const linkTo = screen => () => navigation.navigate(screen);
 
   return (
@@ -36,6 +39,12 @@ export const MeScreen = ({ navigation }) => {
       <OwnProfileCard onEdit={linkTo('EditMe')} />
       <PremiumCard />
       <GroupedCard title="Settings">
+        <SettingRow
+          icon="airplane"
+          label="Travel city"
+          value={me.travelCity?.name ?? 'Not set'}
+          onPress={() => setIsSearchAreaVisible(true)}
+        />
         <SettingRow
           icon="notifications"
           label="Notifications"
@@ -81,6 +90,10 @@ export const MeScreen = ({ navigation }) => {
         color="inkFaint"
         align="center"
       >{`Signed in as ${me.email ?? me.phone}`}</Text>
+      <SearchAreaSheet
+        isVisible={isSearchAreaVisible}
+        onClose={() => setIsSearchAreaVisible(false)}
+      />
     </ScrollScreen>
   );
 };
