@@ -126,6 +126,16 @@ test('leaving takes her out of the group chat', async () => {
   );
 });
 
+test('leaving clears the unread badge of the group chat', async () => {
+  const { context, host, guest } = fixture;
+  const readBadge = () => fixture.readBody(guest, '/conversations/unread');
+  const event = await addEvent({ guests: [guest] });
+  await createMessage(context, host, event.conversationId, 'Hi');
+  assert.equal((await readBadge()).unreadCount, 1);
+  await sendCommand(guest, event, 'leave');
+  assert.equal((await readBadge()).unreadCount, 0);
+});
+
 test('an invitation is listed, but holds no seat and opens no chat', async () => {
   const event = await addEvent();
   await inviteGuest(event);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { EVENT_WATCH } from '@amikina/rules/events';
 import { EVENT_UPDATED, MESSAGE_NEW } from '@amikina/rules/socketEvents';
 import { CITY_IDS } from '../support/memberFactories.js';
 import {
@@ -100,6 +101,36 @@ test('event:updated does not reveal that a blocked member joined', async () => {
   const socket = await server.connectSocket(guest);
   await sendCommand(stranger, event, 'join');
   assert.deepEqual(await collectEvents(socket, EVENT_UPDATED), []);
+});
+
+const watchEvent = async (member, event) => {
+  const socket = await fixture.server.connectSocket(member);
+  const reply = await socket.emitWithAck(EVENT_WATCH, { eventId: event.id });
+  return { socket, reply };
+};
+
+test('event:updated reaches a member who has the event open', async () => {
+  const event = await addEvent();
+  const { socket } = await watchEvent(fixture.stranger, event);
+  await cancelEvent(event);
+  assert.deepEqual(await collectEvents(socket, EVENT_UPDATED), [
+    { eventId: event.id, changes: ['status'] },
+  ]);
+});
+
+test('a watcher hears nothing once the host has blocked her', async () => {
+  const { host, guest, stranger } = fixture;
+  const event = await addEvent();
+  const { socket } = await watchEvent(stranger, event);
+  await fixture.blockMember(host, stranger);
+  await sendCommand(guest, event, 'join');
+  assert.deepEqual(await collectEvents(socket, EVENT_UPDATED), []);
+});
+
+test('a hidden event cannot be watched', async () => {
+  await fixture.blockMember(fixture.host, fixture.stranger);
+  const { reply } = await watchEvent(fixture.stranger, await addEvent());
+  assert.equal(reply.error.code, 'not_found');
 });
 
 test('the group chat follows the title', async () => {
