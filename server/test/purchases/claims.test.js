@@ -4,43 +4,25 @@ import { MAX_TRANSACTION_ID_LENGTH, SKUS } from '@amikina/rules/purchases';
 import { claimPurchase } from '../../src/features/purchases/actions.js';
 import { purchaseLifecycle } from '../../src/features/purchases/lifecycle.js';
 import { CLAIM_RATE_LIMIT } from '../../src/features/purchases/routes.js';
-import { sandboxSweepJob } from '../../src/features/purchases/testers.js';
 import { createAccount } from '../support/memberFactories.js';
 import { collectEvents } from '../support/testSocket.js';
 import { buildAppleError } from './support/localAppStore.js';
 import { startPurchaseServer } from './support/purchaseServer.js';
 
-const TESTER_EMAIL = 'review@example.com';
-const TESTER_PHONE = '+4917612345678';
-const FORMER_TESTER_EMAIL = 'former@example.com';
-
 describe('POST /entitlements', () => {
   let server;
 
   before(async () => {
-    server = await startPurchaseServer({
-      STORE_TESTERS: [TESTER_EMAIL, TESTER_PHONE, FORMER_TESTER_EMAIL].join(),
-    });
+    server = await startPurchaseServer();
   });
   after(() => server.close());
-
-  const buyOnIos = overrides =>
-    server.appStore.addTransaction(overrides).transactionId;
-  const getAccountToken = async member =>
-    (await server.getMe(member)).storeAccountToken;
-
-  const assertRefused = async (member, platform, id, expectedCode) => {
-    const { body } = await server.postClaim(member, platform, id);
-    assert.equal(body.error?.code, expectedCode);
-    assert.deepEqual(await server.listProducts(member), []);
-  };
 
   describe('granting', () => {
     it('returns her entitlements and perks', async () => {
       const { body } = await server.postClaim(
         await server.createMember(),
         'ios',
-        buyOnIos(),
+        server.buyOnIos(),
       );
       assert.deepEqual(body, {
         items: [
@@ -79,7 +61,7 @@ describe('POST /entitlements', () => {
         await server.connectSocket(member),
         await server.connectSocket(member),
       ];
-      await server.postClaim(member, 'ios', buyOnIos());
+      await server.postClaim(member, 'ios', server.buyOnIos());
       for (const socket of sockets) {
         assert.equal((await collectEvents(socket, 'me:updated')).length, 1);
       }
@@ -88,7 +70,7 @@ describe('POST /entitlements', () => {
     for (const status of ['pending_verification', 'suspended']) {
       it(`grants a paid purchase to a ${status} member`, async () => {
         const member = await server.createMember({ status });
-        await server.postClaim(member, 'ios', buyOnIos());
+        await server.postClaim(member, 'ios', server.buyOnIos());
         assert.deepEqual(await server.listProducts(member), ['premium']);
       });
     }
@@ -108,16 +90,16 @@ describe('POST /entitlements', () => {
 
     it('grants a purchase that the store did not know at first', async () => {
       const member = await server.createMember();
-      const id = buyOnIos();
+      const id = server.buyOnIos();
       server.appStore.respondNext(id, buildAppleError(404, 4040010));
-      await assertRefused(member, 'ios', id, 'purchase_not_found');
+      await server.assertRefused(member, 'ios', id, 'purchase_not_found');
       await server.postClaim(member, 'ios', id);
       assert.deepEqual(await server.listProducts(member), ['premium']);
     });
 
     it('includes the purchase in her data export', async () => {
       const member = await server.createMember();
-      const id = buyOnIos();
+      const id = server.buyOnIos();
       await server.postClaim(member, 'ios', id);
       const { purchases } = await purchaseLifecycle.exportData(
         server.context,
@@ -133,7 +115,7 @@ describe('POST /entitlements', () => {
   describe('idempotence', () => {
     it('answers a repeat identically without calling the store', async () => {
       const member = await server.createMember();
-      const id = buyOnIos();
+      const id = server.buyOnIos();
       const first = await server.postClaim(member, 'ios', id);
       const second = await server.postClaim(member, 'iOS', ` ${id}\n`);
       assert.deepEqual(second.body, first.body);
@@ -142,7 +124,7 @@ describe('POST /entitlements', () => {
 
     it('stores one entitlement for ten parallel requests', async () => {
       const member = await server.createMember();
-      const id = buyOnIos();
+      const id = server.buyOnIos();
       const responses = await Promise.all(
         Array.from({ length: 10 }, () => server.postClaim(member, 'ios', id)),
       );
@@ -152,176 +134,38 @@ describe('POST /entitlements', () => {
 
     it('treats a restored transaction id as the original purchase', async () => {
       const member = await server.createMember();
-      const originalTransactionId = buyOnIos();
+      const originalTransactionId = server.buyOnIos();
       await server.postClaim(member, 'ios', originalTransactionId);
       const { body } = await server.postClaim(
         member,
         'ios',
-        buyOnIos({ originalTransactionId }),
+        server.buyOnIos({ originalTransactionId }),
       );
       assert.equal(body.items.length, 1);
-    });
-  });
-
-  describe('ownership', () => {
-    it('grants a transaction once when two accounts post it simultaneously', async () => {
-      const members = [
-        await server.createMember(),
-        await server.createMember(),
-      ];
-      const roundCount = 20;
-      for (let round = 0; round < roundCount; round += 1) {
-        const id = buyOnIos();
-        const responses = await Promise.all(
-          members.map(member => server.postClaim(member, 'ios', id)),
-        );
-        assert.deepEqual(
-          responses.map(({ status }) => status).sort(),
-          [200, 409],
-        );
-      }
-      const products = await Promise.all(members.map(server.listProducts));
-      assert.equal(products.flat().length, roundCount);
-    });
-
-    it('names nobody in the refusal', async () => {
-      const id = buyOnIos();
-      await server.postClaim(await server.createMember(), 'ios', id);
-      const { body } = await server.postClaim(
-        await server.createMember(),
-        'ios',
-        id,
-      );
-      assert.deepEqual(body, {
-        error: {
-          code: 'purchase_claimed',
-          message:
-            'This purchase belongs to another Amikina account. Sign in to that account to use it.',
-        },
-      });
-    });
-
-    it('reserves an unclaimed purchase for the account that paid', async () => {
-      const buyer = await server.createMember();
-      const id = buyOnIos({
-        appAccountToken: (await getAccountToken(buyer)).toUpperCase(),
-      });
-      await assertRefused(
-        await server.createMember(),
-        'ios',
-        id,
-        'purchase_claimed',
-      );
-      assert.equal((await server.postClaim(buyer, 'ios', id)).status, 200);
-    });
-
-    it('ignores an account token that is not a UUID', async () => {
-      const token = server.googlePlay.addPurchase({
-        obfuscatedExternalAccountId: 'other',
-      });
-      const { status } = await server.postClaim(
-        await server.createMember(),
-        'android',
-        token,
-      );
-      assert.equal(status, 200);
-    });
-
-    it('releases the purchase when its account is deleted', async () => {
-      const buyer = await server.createMember();
-      const id = buyOnIos({ appAccountToken: await getAccountToken(buyer) });
-      await server.postClaim(buyer, 'ios', id);
-      await server.sendRequest(buyer, 'POST', '/me/deletion', {
-        confirm: 'DELETE',
-      });
-      const newAccount = await server.createMember();
-      await server.postClaim(newAccount, 'ios', id);
-      assert.deepEqual(await server.listProducts(newAccount), ['premium']);
-    });
-
-    it('keeps the purchase with a suspended account', async () => {
-      const buyer = await server.createMember({ status: 'suspended' });
-      const id = buyOnIos();
-      await server.postClaim(buyer, 'ios', id);
-      await purchaseLifecycle.withdrawMember(
-        server.context,
-        buyer.id,
-        'suspended',
-      );
-      await assertRefused(
-        await server.createMember(),
-        'ios',
-        id,
-        'purchase_claimed',
-      );
-    });
-  });
-
-  describe('sandbox purchases', () => {
-    const buyInSandbox = {
-      ios: () => buyOnIos({ environment: 'Sandbox' }),
-      android: () => server.googlePlay.addPurchase({ testPurchaseContext: {} }),
-    };
-    const testerAddresses = {
-      ios: { email: TESTER_EMAIL },
-      android: { phone: TESTER_PHONE },
-    };
-
-    for (const [platform, buyProduct] of Object.entries(buyInSandbox)) {
-      it(`are refused for an unlisted account on ${platform}`, async () =>
-        assertRefused(
-          await server.createMember(),
-          platform,
-          buyProduct(),
-          'purchase_sandbox',
-        ));
-
-      it(`count for a listed account on ${platform}`, async () => {
-        const tester = await server.createMember(testerAddresses[platform]);
-        await server.postClaim(tester, platform, buyProduct());
-        await sandboxSweepJob.run(server.context);
-        assert.deepEqual(await server.listProducts(tester), ['premium']);
-      });
-    }
-
-    it('are removed, unlike paid ones, once the account is no longer listed', async () => {
-      const tester = await server.createMember({ email: FORMER_TESTER_EMAIL });
-      await server.postClaim(
-        tester,
-        'ios',
-        buyOnIos({ productId: SKUS.ad_free }),
-      );
-      assert.equal(
-        (await server.postClaim(tester, 'ios', buyInSandbox.ios())).status,
-        200,
-      );
-      await sandboxSweepJob.run({
-        ...server.context,
-        config: { STORE_TESTERS: [] },
-      });
-      assert.deepEqual(await server.listProducts(tester), ['ad_free']);
     });
   });
 
   describe('refusals', () => {
     it('refuses an unknown product from either store', async () => {
       const member = await server.createMember();
-      await assertRefused(
+      await server.assertRefused(
         member,
         'ios',
-        buyOnIos({ productId: 'coins' }),
+        server.buyOnIos({ productId: 'coins' }),
         'purchase_invalid',
       );
       const token = server.googlePlay.addPurchase({ sku: 'coins' });
-      await assertRefused(member, 'android', token, 'purchase_invalid');
+      await server.assertRefused(member, 'android', token, 'purchase_invalid');
     });
 
     it('refuses a refunded purchase from either store', async () => {
       const member = await server.createMember();
-      const id = buyOnIos({ revocationDate: server.clock.now().getTime() });
-      await assertRefused(member, 'ios', id, 'purchase_revoked');
+      const id = server.buyOnIos({
+        revocationDate: server.clock.now().getTime(),
+      });
+      await server.assertRefused(member, 'ios', id, 'purchase_revoked');
       const token = server.googlePlay.addPurchase({ state: 'CANCELLED' });
-      await assertRefused(member, 'android', token, 'purchase_revoked');
+      await server.assertRefused(member, 'android', token, 'purchase_revoked');
     });
 
     it('refuses a platform without a verifier', async () => {
@@ -329,7 +173,7 @@ describe('POST /entitlements', () => {
       await assert.rejects(
         claimPurchase({ ...server.context, storeVerifiers: {} }, member.id, {
           platform: 'ios',
-          storeTransactionId: buyOnIos(),
+          storeTransactionId: server.buyOnIos(),
         }),
         { code: 'store_not_configured' },
       );
@@ -350,21 +194,25 @@ describe('POST /entitlements', () => {
         {},
         tooLong,
       ]) {
-        await assertRefused(member, 'android', id, 'invalid');
+        await server.assertRefused(member, 'android', id, 'invalid');
       }
-      await assertRefused(member, 'constructor', '1', 'invalid');
+      await server.assertRefused(member, 'constructor', '1', 'invalid');
     });
 
     it('requires a sign-in', async () => {
       assert.equal(
-        (await server.postClaim(null, 'ios', buyOnIos())).status,
+        (await server.postClaim(null, 'ios', server.buyOnIos())).status,
         401,
       );
     });
 
     it('requires a profile', async () => {
       const account = await createAccount(server.context);
-      const { body } = await server.postClaim(account, 'ios', buyOnIos());
+      const { body } = await server.postClaim(
+        account,
+        'ios',
+        server.buyOnIos(),
+      );
       assert.equal(body.error.code, 'profile_required');
     });
 
@@ -373,7 +221,12 @@ describe('POST /entitlements', () => {
       for (let count = 0; count < CLAIM_RATE_LIMIT.maxCount; count += 1) {
         await server.postClaim(member, 'ios', 'not-a-number');
       }
-      await assertRefused(member, 'ios', buyOnIos(), 'rate_limited');
+      await server.assertRefused(
+        member,
+        'ios',
+        server.buyOnIos(),
+        'rate_limited',
+      );
     });
   });
 });

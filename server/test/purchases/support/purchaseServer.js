@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { sql } from 'kysely';
 import { createMember } from '../../support/memberFactories.js';
 import { createTestClock } from '../../support/standIns.js';
@@ -22,29 +23,40 @@ export const startPurchaseServer = async settings => {
   const getMe = async member =>
     (await server.sendRequest(member, 'GET', '/me')).body;
 
+  const postClaim = (member, platform, storeTransactionId) =>
+    server.sendRequest(member, 'POST', '/entitlements', {
+      platform,
+      storeTransactionId,
+    });
+
+  const listProducts = async member =>
+    (await getMe(member)).entitlements.map(({ product }) => product).sort();
+
   return {
     ...server,
     clock,
     appStore,
     googlePlay,
     getMe,
+    postClaim,
+    listProducts,
 
     createMember: options =>
       createMember(server.context, { photoCount: 0, ...options }),
-
-    postClaim: (member, platform, storeTransactionId) =>
-      server.sendRequest(member, 'POST', '/entitlements', {
-        platform,
-        storeTransactionId,
-      }),
 
     postNotification: signedPayload =>
       server.sendRequest(null, 'POST', '/app-store/notifications', {
         signedPayload,
       }),
 
-    listProducts: async member =>
-      (await getMe(member)).entitlements.map(({ product }) => product).sort(),
+    /** Returns the transaction id. */
+    buyOnIos: overrides => appStore.addTransaction(overrides).transactionId,
+
+    async assertRefused(member, platform, storeTransactionId, expectedCode) {
+      const { body } = await postClaim(member, platform, storeTransactionId);
+      assert.equal(body.error?.code, expectedCode);
+      assert.deepEqual(await listProducts(member), []);
+    },
 
     /** Runs each queued job once, whatever its delay. */
     async runDelayedJobs() {
