@@ -7,9 +7,10 @@
  *   Returns the token by which the server's `pushSender` reaches this phone.
  *   Called repeatedly, so that a rotated token is picked up.
  * @property {(handler: (message: PushMessage) => void) => () => void} onMessage
- *   Subscribes to incoming messages and returns the unsubscribe function.
+ *   Subscribes to incoming messages and returns the unsubscribe function. While
+ *   the app is not running there is no handler, and the gateway displays them.
  * @property {() => Promise<void>} unregister
- *   Invalidates the token.
+ *   Invalidates the token. It must take effect even if called while offline.
  *
  * @typedef {object} PushMessage
  * @property {string} id A message replaces an earlier one with the same id.

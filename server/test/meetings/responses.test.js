@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MESSAGE_UPDATED } from '@amikina/rules/chat';
+import { encodeCursor } from '../../src/database/pagination.js';
 import { meetingExpiryJob } from '../../src/features/meetings/jobs.js';
 import {
   createAgreedMeeting,
@@ -239,6 +240,23 @@ test('the list is ordered by start and keeps a meeting until it ends', async () 
   ]);
   context.clock.setTime('2027-03-11T19:00Z');
   assert.deepEqual(await listStartTimes(lena), ['2027-03-13T10:00']);
+});
+
+test('a cursor continues after the meeting that it names', async () => {
+  const { lena, sofia, conversationId } = await server.createChatWithMeeting();
+  await createAgreedMeeting(context, {
+    proposer: sofia,
+    invitee: lena,
+    conversationId,
+  });
+  const [first, second] = await listMeetings(lena);
+  const cursor = encodeCursor([first.dateTime, first.id]);
+  const { body } = await server.sendRequest(
+    lena,
+    'GET',
+    `/meetings?cursor=${cursor}`,
+  );
+  assert.deepEqual(body.items, [second]);
 });
 
 test('the list gives the UTC offset of her search city', async () => {

@@ -2,68 +2,39 @@ import { meetingPlaceField } from '@amikina/rules/meetings';
 
 const MAX_SHARED_KINDS = 4;
 
-const definePlaceKind = (label, icon, interests) => ({
-  label,
-  icon,
-  interests: interests.split(' '),
-});
-
-const CAFE = definePlaceKind(
-  'Café',
-  'cafe',
-  'coffee brunch baking languages travel writing',
-);
-const PARK = definePlaceKind(
-  'Park',
-  'leaf',
-  'walking hiking running cycling nature picnics dogs',
-);
-const MUSEUM = definePlaceKind(
-  'Museum',
-  'business',
-  'museums history science technology',
-);
-
+// Rows are [label, Ionicons name, space-separated interest keys].
 const PLACE_KINDS = [
-  CAFE,
-  PARK,
-  MUSEUM,
-  definePlaceKind('Climbing hall', 'trending-up', 'climbing'),
-  definePlaceKind('Yoga studio', 'body', 'yoga pilates meditation'),
-  definePlaceKind(
-    'Sports centre',
-    'barbell',
-    'fitness tennis football volleyball',
-  ),
-  definePlaceKind('Swimming pool', 'water', 'swimming'),
-  definePlaceKind('Dance class', 'musical-note', 'dancing'),
-  definePlaceKind('Botanical garden', 'flower', 'gardening photography'),
-  definePlaceKind('Restaurant', 'restaurant', 'restaurants vegan wine'),
-  definePlaceKind(
-    'Market',
-    'storefront',
-    'markets cooking fashion sustainability',
-  ),
-  definePlaceKind('Bookshop', 'book', 'books'),
-  definePlaceKind('Gallery', 'image', 'art painting'),
-  definePlaceKind('Cinema', 'film', 'cinema series'),
-  definePlaceKind('Theatre', 'ticket', 'theatre comedy'),
-  definePlaceKind(
-    'Music venue',
-    'musical-notes',
-    'concerts festivals music singing',
-  ),
-  definePlaceKind('Craft workshop', 'cut', 'crafts pottery knitting'),
-  definePlaceKind('Games café', 'dice', 'boardgames gaming'),
-  definePlaceKind('Pub', 'beer', 'quizzes parties'),
-];
+  ['Café', 'cafe', 'coffee brunch baking languages travel writing'],
+  ['Park', 'leaf', 'walking hiking running cycling nature picnics dogs'],
+  ['Museum', 'business', 'museums history science technology'],
+  ['Climbing hall', 'trending-up', 'climbing'],
+  ['Yoga studio', 'body', 'yoga pilates meditation'],
+  ['Sports centre', 'barbell', 'fitness tennis football volleyball'],
+  ['Swimming pool', 'water', 'swimming'],
+  ['Dance class', 'musical-note', 'dancing'],
+  ['Botanical garden', 'flower', 'gardening photography'],
+  ['Restaurant', 'restaurant', 'restaurants vegan wine'],
+  ['Market', 'storefront', 'markets cooking fashion sustainability'],
+  ['Bookshop', 'book', 'books'],
+  ['Gallery', 'image', 'art painting'],
+  ['Cinema', 'film', 'cinema series'],
+  ['Theatre', 'ticket', 'theatre comedy'],
+  ['Music venue', 'musical-notes', 'concerts festivals music singing'],
+  ['Craft workshop', 'cut', 'crafts pottery knitting'],
+  ['Games café', 'dice', 'boardgames gaming'],
+  ['Pub', 'beer', 'quizzes parties'],
+].map(([label, icon, keys]) => ({ label, icon, interests: keys.split(' ') }));
+
+const GENERAL_KINDS = PLACE_KINDS.filter(kind =>
+  ['Café', 'Park', 'Museum'].includes(kind.label),
+);
 
 /** Kinds of public place: those that fit `sharedInterests`, then general ones. */
 export const listPlaceKinds = sharedInterests => {
   const sharedKinds = PLACE_KINDS.filter(kind =>
     kind.interests.some(interest => sharedInterests.includes(interest)),
   ).slice(0, MAX_SHARED_KINDS);
-  return [...new Set([...sharedKinds, CAFE, PARK, MUSEUM])];
+  return [...new Set([...sharedKinds, ...GENERAL_KINDS])];
 };
 
 const foldText = text => text.toLowerCase().replace(/é/g, 'e');

@@ -1,3 +1,4 @@
+import { formatTimezone } from '@amikina/rules/meetings';
 import { useEffect, useRef } from 'react';
 import {
   Button,
@@ -5,6 +6,8 @@ import {
   FormError,
   Sheet,
 } from '../../../components/common';
+import { useMe } from '../../../store/meStore';
+import { getSearchTimezone } from '../meetingTimes';
 import { buildFormValues, useSuggestionForm } from '../store/useSuggestionForm';
 import { FormSection } from './FormSection';
 import { PlaceField } from './PlaceField';
@@ -28,7 +31,7 @@ export const MeetingSheet = ({
   const draftKey = replacesId ?? conversation.id;
   const draftKeyRef = useRef(null);
 
-  const { control, formState, reset, setFocus, submit, today, zoneLabel } =
+  const { control, formState, reset, setFocus, submit, today, hasPhoneOffset } =
     useSuggestionForm(async suggestion => {
       await onSubmit({ ...suggestion, replacesId });
       draftKeyRef.current = null;
@@ -41,6 +44,13 @@ export const MeetingSheet = ({
       reset(buildFormValues(initialPlace));
     }
   }, [isVisible, draftKey, initialPlace, reset]);
+
+  const timezone = getSearchTimezone(useMe());
+  const isZoneObvious =
+    hasPhoneOffset && (replacedSuggestion?.timezone ?? timezone) === timezone;
+  const timesHint = isZoneObvious
+    ? TIMES_HINT
+    : `${TIMES_HINT} All in ${formatTimezone(timezone)}.`;
 
   // The text field comes first, so that it stays visible above the keyboard.
   return (
@@ -67,10 +77,7 @@ export const MeetingSheet = ({
           onKindSelected={() => setFocus('place')}
         />
       </FormSection>
-      <FormSection
-        title="When"
-        hint={zoneLabel ? `${TIMES_HINT} All in ${zoneLabel}.` : TIMES_HINT}
-      >
+      <FormSection title="When" hint={timesHint}>
         <TimesField control={control} today={today} />
       </FormSection>
     </Sheet>

@@ -29,7 +29,7 @@ export const QuickTimeTile = ({ quickTime, isSelected, ...touchableProps }) => {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 92,
+    minWidth: 84,
     alignItems: 'center',
     padding: spacing.sm,
     borderWidth: 1.5,

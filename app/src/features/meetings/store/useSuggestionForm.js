@@ -1,19 +1,13 @@
 import { MINUTE_MS } from '@amikina/rules/durations';
 import {
-  formatTimezone,
   meetingPlaceField,
   MISSING_TIME_MESSAGE,
   PASSED_TIME_MESSAGE,
 } from '@amikina/rules/meetings';
 import { array, object, string } from 'yup';
-import { useMe } from '../../../store/meStore';
 import { useServices } from '../../../store/runtimeContext';
 import { useAppForm } from '../../../utils/useAppForm';
-import {
-  getPhoneOffsetMs,
-  getSearchTimezone,
-  toWallClock,
-} from '../meetingTimes';
+import { getPhoneOffsetMs, toWallClock } from '../meetingTimes';
 import { composePlace } from '../placeKinds';
 import { useAgreedMeetingsState } from './agreedMeetings';
 
@@ -52,11 +46,10 @@ const formSchema = object({
 
 /**
  * The form of a suggestion. Its times are wall-clock times in her search city:
- * `today` is the date there, and `zoneLabel` is set when her phone's clock differs.
+ * `today` is the date there, and `hasPhoneOffset` says that her phone's clock agrees.
  */
 export const useSuggestionForm = onSubmit => {
   const { clock } = useServices();
-  const me = useMe();
   const cityOffsetMinutes = useAgreedMeetingsState(
     state => state.extra.utcOffsetMinutes,
   );
@@ -86,7 +79,6 @@ export const useSuggestionForm = onSubmit => {
   return {
     ...form,
     today: getLocalNow().slice(0, 10),
-    zoneLabel:
-      offsetMs === phoneOffsetMs ? null : formatTimezone(getSearchTimezone(me)),
+    hasPhoneOffset: offsetMs === phoneOffsetMs,
   };
 };
