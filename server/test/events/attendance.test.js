@@ -128,7 +128,7 @@ test('leaving takes her out of the group chat', async () => {
 
 test('leaving clears the unread badge of the group chat', async () => {
   const { context, host, guest } = fixture;
-  const readBadge = () => fixture.readBody(guest, '/conversations/unread');
+  const readBadge = () => fixture.readBody(guest, '/conversations');
   const event = await addEvent({ guests: [guest] });
   await createMessage(context, host, event.conversationId, 'Hi');
   assert.equal((await readBadge()).unreadCount, 1);
