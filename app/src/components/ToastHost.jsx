@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { radii } from '../constants/theme';
+import { radii, spacing } from '../constants/theme';
 import { useIsOffline, useRuntime } from '../store/runtimeContext';
 import { useAnnouncement } from '../utils/useAnnouncement';
 import { Text } from './common';
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   area: { flex: 1, pointerEvents: 'box-none' },
   wrapper: { bottom: BOTTOM_OFFSET },
-  toast: { borderRadius: radii.control },
+  toast: { marginHorizontal: spacing.lg, borderRadius: radii.control },
 });

@@ -41,21 +41,21 @@ export const ConfirmDialog = ({
               {title}
             </Text>
             {Boolean(message) && <Text color="inkSoft">{message}</Text>}
-            <View style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                tone={isDanger ? 'danger' : 'primary'}
-                isBusy={isBusy}
-                onPress={onConfirm}
-              />
-              <Button
-                label={cancelLabel}
-                tone="text"
-                isDisabled={isBusy}
-                onPress={onCancel}
-              />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              tone={isDanger ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel}
+              tone="text"
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
+          </View>
         </View>
       </Modal>
     </Portal>
@@ -73,5 +73,9 @@ const styles = StyleSheet.create({
   },
   body: { flexShrink: 1 },
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.lg },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
 });

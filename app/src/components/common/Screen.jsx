@@ -1,14 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, spacing } from '../../constants/theme';
 import { OfflineBanner } from './Banners';
+import { FormScrollView } from './FormScrollView';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance and the Offline
@@ -61,10 +57,9 @@ export const ScrollScreen = ({
   ...screenProps
 }) => (
   <Screen gutter={gutter || undefined} {...screenProps}>
-    <ScrollView
+    <FormScrollView
       ref={scrollRef}
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.scrollContent,
         screenProps.isFullBleed && styles.fullBleedContent,
@@ -73,7 +68,7 @@ export const ScrollScreen = ({
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   </Screen>
 );
 

@@ -43,17 +43,12 @@ export const SettingRow = ({
     style={[styles.row, style]}
     {...touchableProps}
   >
-    <RowContent icon={icon} label={label} hint={hint} isDanger={isDanger} />
-    {Boolean(value) && (
-      <Text
-        variant="small"
-        color="inkFaint"
-        numberOfLines={1}
-        style={styles.value}
-      >
-        {value}
-      </Text>
-    )}
+    <RowContent
+      icon={icon}
+      label={label}
+      hint={value ?? hint}
+      isDanger={isDanger}
+    />
     {trailingIcon && <Icon name={trailingIcon} size={18} color="inkFaint" />}
   </Touchable>
 );
@@ -107,6 +102,5 @@ const styles = StyleSheet.create({
   },
   dangerTile: { backgroundColor: palette.dangerSoft },
   text: { flex: 1 },
-  value: { maxWidth: '35%' },
   switchLabel: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
 });

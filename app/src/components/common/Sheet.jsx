@@ -7,7 +7,6 @@ import { useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, palette, radii, spacing } from '../../constants/theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { useModalLayer } from '../../utils/useModalLayer';
+import { FormScrollView } from './FormScrollView';
 import { IconTile } from './IconButtons';
 import { Text } from './Text';
 
@@ -126,12 +126,11 @@ const SheetLayer = ({
                   onPress={() => onClose()}
                 />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScrollView
                 contentContainerStyle={[styles.content, contentStyle]}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>
           </BottomSheetView>

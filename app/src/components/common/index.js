@@ -28,6 +28,7 @@ export { ChoiceRow, TickRow } from './SelectionRows';
 export { SettingRow, SwitchRow } from './SettingRows';
 export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, LoadingState, ResourceView } from './States';
+export { SubmitButton } from './SubmitButton';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { Touchable } from './Touchable';

@@ -4,10 +4,9 @@ import {
 } from '@amikina/rules/account';
 import {
   BarHeader,
-  Button,
-  FormError,
   FormTextField,
   ScrollScreen,
+  SubmitButton,
   Text,
   UnsavedChangesGuard,
 } from '../../../components/common';
@@ -19,7 +18,7 @@ import { useAppForm } from '../../../utils/useAppForm';
 export const ContactSupportScreen = ({ navigation }) => {
   const { client, showToast } = useSession();
   const { email, phone } = useMe();
-  const { control, formState, setFocus, submit } = useAppForm({
+  const { control, setFocus, submit } = useAppForm({
     schema: supportRequestSchema,
     defaultValues: { subject: '', body: '' },
     onSubmit: async request => {
@@ -35,14 +34,7 @@ export const ContactSupportScreen = ({ navigation }) => {
     <ScrollScreen
       header={<BarHeader title="Contact support" />}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label="Send message"
-            isBusy={formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton control={control} label="Send message" onPress={submit} />
       }
     >
       <Text color="inkSoft">{`Have a question or an idea? Write to us, and we’ll answer at ${email ?? phone}.`}</Text>

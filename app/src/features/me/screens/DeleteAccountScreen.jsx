@@ -2,11 +2,10 @@ import { DELETION_CONFIRMATION, deletionSchema } from '@amikina/rules/account';
 import { StyleSheet, View } from 'react-native';
 import {
   BarHeader,
-  Button,
-  FormError,
   FormTextField,
   Icon,
   ScrollScreen,
+  SubmitButton,
   Text,
 } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
@@ -33,7 +32,7 @@ const CONSEQUENCES = [
 export const DeleteAccountScreen = () => {
   const { client, showToast } = useSession();
   const endSession = useSignInStore(state => state.endSession);
-  const { control, formState, submit } = useAppForm({
+  const { control, submit } = useAppForm({
     schema: deletionSchema,
     defaultValues: { confirm: '' },
     onSubmit: async ({ confirm }) => {
@@ -47,16 +46,13 @@ export const DeleteAccountScreen = () => {
     <ScrollScreen
       header={<BarHeader title="Delete my account" />}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label="Delete for good"
-            tone="danger"
-            icon="trash"
-            isBusy={formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label="Delete for good"
+          tone="danger"
+          icon="trash"
+          onPress={submit}
+        />
       }
     >
       <Text isHeading variant="heading">

@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
 import {
   BarHeader,
-  Button,
   CityField,
-  FormError,
   ScrollScreen,
+  SubmitButton,
   UnsavedChangesGuard,
 } from '../../../components/common';
 import { useMeStore } from '../../../store/meStore';
@@ -39,7 +38,7 @@ export const EditMeScreen = ({ navigation }) => {
   const saveWithPhotos = usePhotoUploadStore(state => state.saveWithPhotos);
   const discardPhoto = usePhotoUploadStore(state => state.discardPhoto);
 
-  const { control, formState, getValues, submit } = useAppForm({
+  const { control, getValues, submit } = useAppForm({
     schema: profileFormSchema,
     context: { now: services.clock.now() },
     defaultValues: profileFormSchema.cast(me),
@@ -59,14 +58,12 @@ export const EditMeScreen = ({ navigation }) => {
     <ScrollScreen
       header={<BarHeader title="Edit profile" />}
       footer={
-        <>
-          <FormError control={control} summarizesFields />
-          <Button
-            label="Save"
-            isBusy={formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          summarizesFields
+          label="Save"
+          onPress={submit}
+        />
       }
     >
       <PhotosField control={control} />

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { Button, FormError, PageIntro } from '../../../components/common';
+import { Button, PageIntro, SubmitButton } from '../../../components/common';
 import { PhotosField } from '../../me/components/PhotosField';
 import { BioField } from '../../me/components/ProfileFields';
 import { OnboardingStep } from '../components/OnboardingStep';
@@ -11,7 +11,7 @@ export const PhotosStepScreen = ({ navigation, route }) => {
   const isLastStep = Boolean(route.params?.isLastStep);
   const submitDraft = useDraftStore(state => state.submitDraft);
   const openNextStep = () => navigation.navigate('NotificationsStep');
-  const { control, formState, submit, trigger } = useDraftForm(
+  const { control, submit, trigger } = useDraftForm(
     ['photos', 'bio'],
     isLastStep ? submitDraft : openNextStep,
   );
@@ -30,14 +30,11 @@ export const PhotosStepScreen = ({ navigation, route }) => {
         !hasPhotos && <Button label="Skip" tone="text" onPress={handleSkip} />
       }
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={isLastStep ? 'Finish' : 'Continue'}
-            isBusy={formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={isLastStep ? 'Finish' : 'Continue'}
+          onPress={submit}
+        />
       }
     >
       <PageIntro
