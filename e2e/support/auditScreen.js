@@ -40,7 +40,7 @@ export function waitForStableScreen(page) {
   );
 }
 
-/** Saves the screen to `filePath` once its visible images have loaded. */
+/** Returns the screen as a PNG once its visible images have loaded, and saves it to `filePath` if given. */
 export async function saveScreenshot(page, filePath) {
   await waitForStableScreen(page);
   await page.waitForFunction(() =>
@@ -53,7 +53,7 @@ export async function saveScreenshot(page, filePath) {
     ),
   );
   await waitForStableScreen(page);
-  await page.screenshot({ path: filePath });
+  return page.screenshot({ path: filePath });
 }
 
 /**
