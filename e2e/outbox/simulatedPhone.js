@@ -21,7 +21,11 @@ const FAST_TIMING = {
   initialRetryDelayMs: 5,
   maxRetryDelayMs: 200,
 };
-const FAST_RECONNECTION = { reconnectionDelay: 5, reconnectionDelayMax: 40 };
+const FAST_RECONNECTION = {
+  reconnectionDelay: 5,
+  reconnectionDelayMax: 40,
+  timeout: 500,
+};
 
 /**
  * The app's outbox, socket client and HTTP client on a link that can be told to

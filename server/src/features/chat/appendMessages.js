@@ -109,6 +109,8 @@ const buildRecipientUpdate = db =>
 /** A message that is not stored yet. `values` holds its `conversationId`, `kind`, `senderId` and content. */
 export const createDraft = ({ clock }, values) => ({
   id: randomUUID(),
+  seq: null,
+  senderName: null,
   version: 1,
   clientId: null,
   photo: null,
