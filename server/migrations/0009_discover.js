@@ -27,6 +27,8 @@ export const up = db =>
     create index on stack_candidates
       (city_id, last_active_on, created_at, member_id, birth_date, is_mum)
       where is_discoverable;
+    create index on stack_candidates (last_active_on, created_at, member_id)
+      include (city_id, birth_date, is_mum) where is_discoverable;
 
     -- One row for each discoverable member. An index-only scan reads the heap
     -- for every page changed since the last vacuum, so vacuum runs early.
@@ -48,10 +50,11 @@ export const up = db =>
     -- The cities in which a discoverable member has ever lived.
     create table member_cities (
       id integer primary key references cities,
+      population integer not null,
       lat double precision not null,
       lon double precision not null
     );
-    create index on member_cities (lat, lon) include (id);
+    create index on member_cities (lat, lon) include (id, population);
 
     create function project_member() returns trigger language plpgsql as $$
     declare
@@ -80,8 +83,8 @@ export const up = db =>
           new.id, new.created_at, new.interest_mask::bigint, new.city_id,
           new.birth_date, bit_count(new.interest_mask), new.is_mum
         );
-        insert into member_cities (id, lat, lon)
-        select id, lat, lon from cities where id = new.city_id
+        insert into member_cities (id, population, lat, lon)
+        select id, population, lat, lon from cities where id = new.city_id
         on conflict do nothing;
       end if;
       return null;

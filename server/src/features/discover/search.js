@@ -2,15 +2,8 @@
 import { toUtcDate } from '@amikina/rules/age';
 import { expressionBuilder, sql } from 'kysely';
 import { selectExcludedMemberIds } from '../../access/discovery.js';
+import { selectCitiesInRange } from '../cities/distance.js';
 import { getSkipCutoff } from './skips.js';
-
-export const SEARCH_PAGE_SIZE = 20;
-
-/** One row more than a page, which shows whether another page follows. */
-export const PAGE_ROW_LIMIT = sql.lit(SEARCH_PAGE_SIZE + 1);
-
-/** Sorts after every member id, for the cursor values of a first page. */
-export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const UNLIMITED_AGE = 999;
 
@@ -37,13 +30,26 @@ export const withExcludedMembers = (db, param) =>
     ),
   );
 
+/** Like `withExcludedMembers`, and adds `citiesInRange`. */
+export const withSearchArea = (db, param) =>
+  withExcludedMembers(db, param).with('citiesInRange', () =>
+    selectCitiesInRange(
+      param('centerCityId', 'integer'),
+      param('radiusKm', 'integer'),
+      'memberCities',
+    )
+      .clearSelect()
+      .select(['nearby.id', 'nearby.population']),
+  );
+
 export const isNotExcluded = () =>
   eb('memberId', 'not in', eb.selectFrom('excludedMembers').select('id'));
 
 /** The age range and the Mums filter, as comparisons that a B-tree index evaluates. */
 export const matchesFilters = param => {
+  // As a subquery it is computed once, not once for each city.
   const getLatestBirthDate = age =>
-    sql`(${param('today', 'date')} - make_interval(years => ${age}))::date`;
+    sql`(select (${param('today', 'date')} - make_interval(years => ${age}))::date)`;
   return eb.and([
     eb('birthDate', '<=', getLatestBirthDate(param('minAge', 'integer'))),
     eb(
@@ -54,10 +60,3 @@ export const matchesFilters = param => {
     eb('isMum', '>=', param('mumsOnly', 'boolean')),
   ]);
 };
-
-/** Condition: the row's `columns` sort after the cursor's `values` in descending order. */
-export const isAfterCursor = (columns, values) =>
-  eb(eb.refTuple(...columns), '<', eb.tuple(...values));
-
-export const orderDescending = (query, columns) =>
-  columns.reduce((ordered, column) => ordered.orderBy(column, 'desc'), query);

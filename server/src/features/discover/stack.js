@@ -1,72 +1,117 @@
 import { expressionBuilder, sql } from 'kysely';
-import { buildPage, decodeCursor } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { selectCitiesInRange } from '../cities/distance.js';
-import { presentCard, selectCardColumns } from './cards.js';
+import { presentCard } from './cards.js';
+import {
+  buildCardPage,
+  getCursorValues,
+  isAfterCursor,
+  limitToPage,
+  orderDescending,
+  SEARCH_PAGE_SIZE,
+  selectPageCards,
+} from './paging.js';
 import {
   getSearchValues,
-  isAfterCursor,
   isNotExcluded,
   matchesFilters,
-  MAX_UUID,
-  orderDescending,
-  PAGE_ROW_LIMIT,
-  SEARCH_PAGE_SIZE,
-  withExcludedMembers,
+  withSearchArea,
 } from './search.js';
 
-const SORT_COLUMNS = ['lastActiveOn', 'createdAt', 'memberId'];
-const CURSOR_TYPES = ['date', 'timestamptz', 'uuid'];
-const FIRST_CURSOR_VALUES = ['infinity', 'infinity', MAX_UUID];
+const SORT_KEYS = {
+  lastActiveOn: 'date',
+  createdAt: 'timestamptz',
+  memberId: 'uuid',
+};
+
+// These three affect speed only.
+const BOUND_CITY_COUNT = 3;
+const WIDE_RADIUS_KM = 100;
+const RECENT_ROW_COUNT = 2000;
 
 /** Subquery of the members of `cityIdColumn` who belong in the viewer's stack. */
 export const selectCityCandidates = (param, cityIdColumn) =>
   expressionBuilder()
     .selectFrom('stackCandidates')
-    .select(SORT_COLUMNS)
+    .select(Object.keys(SORT_KEYS))
     .whereRef('stackCandidates.cityId', '=', cityIdColumn)
     .where(sql.ref('isDiscoverable'))
     .where(matchesFilters(param))
     .where(isNotExcluded());
 
+const selectLowerBound = column =>
+  sql`coalesce((select ${sql.ref(column)} from lower_bound), '-infinity')`;
+
 /**
- * Merges the cities' index ranges, which are already in stack order. A page of
- * n rows can only come from the n cities whose first candidates rank highest,
- * so every other city costs one index entry, however many members it has.
+ * Merges the cities' index ranges, which are already in stack order. The last
+ * row of a full page from the largest cities is a lower bound for the whole
+ * page, so most other cities cost one index lookup that finds nothing.
  */
-const fetchStackRows = definePreparedQuery('stack', (db, param) => {
-  const cursorValues = SORT_COLUMNS.map((column, index) =>
-    param(column, CURSOR_TYPES[index]),
-  );
-  const selectLeadingRows = (cities, rowsPerCity) =>
+const fetchRowsByCity = definePreparedQuery('stack_by_city', (db, param) => {
+  const selectPage = (cities, ...conditions) =>
     db
       .selectFrom(cities.as('city'))
       .crossJoinLateral(
         selectCityCandidates(param, 'city.id')
-          .where(isAfterCursor(SORT_COLUMNS, cursorValues))
-          .$call(query => orderDescending(query, SORT_COLUMNS))
-          .limit(rowsPerCity)
+          .where(eb => eb.and([isAfterCursor(param, SORT_KEYS), ...conditions]))
+          .$call(query => limitToPage(query, SORT_KEYS))
           .as('candidate'),
       )
-      .select(['city.id', ...SORT_COLUMNS.map(column => `candidate.${column}`)])
-      .$call(query => orderDescending(query, SORT_COLUMNS))
-      .limit(PAGE_ROW_LIMIT);
+      .selectAll('candidate')
+      .$call(query => limitToPage(query, SORT_KEYS));
 
-  const centerCityId = param('centerCityId', 'integer');
-  const citiesInRange = selectCitiesInRange(
-    centerCityId,
-    param('radiusKm', 'integer'),
-    'memberCities',
+  const allCities = db.selectFrom('citiesInRange').select('id');
+  const largestCities = allCities
+    .orderBy('population', 'desc')
+    .limit(sql.lit(BOUND_CITY_COUNT));
+  const lowerBound = selectPage(largestCities)
+    .offset(sql.lit(SEARCH_PAGE_SIZE))
+    .limit(sql.lit(1));
+  const page = selectPage(
+    allCities,
+    sql`(last_active_on, created_at) >= (${selectLowerBound('lastActiveOn')}, ${selectLowerBound('createdAt')})`,
   );
-  const leadingCities = selectLeadingRows(citiesInRange, sql.lit(1));
-  const pageColumns = SORT_COLUMNS.map(column => `page.${column}`);
-  return withExcludedMembers(db, param)
-    .selectFrom(selectLeadingRows(leadingCities, PAGE_ROW_LIMIT).as('page'))
-    .innerJoin('members', 'members.id', 'page.memberId')
-    .select(pageColumns)
-    .$call(query => selectCardColumns(query, centerCityId))
-    .$call(query => orderDescending(query, pageColumns));
+
+  return selectPageCards(
+    withSearchArea(db, param).with('lowerBound', () => lowerBound),
+    { param, page, sortKeys: SORT_KEYS },
+  );
 });
+
+/** Filters the most recently active members of all cities. The result is a prefix of the page. */
+const fetchRecentRows = definePreparedQuery('stack_recent', (db, param) => {
+  const recentRows = orderDescending(
+    db.selectFrom('stackCandidates'),
+    Object.keys(SORT_KEYS),
+  )
+    .select([...Object.keys(SORT_KEYS), 'cityId', 'birthDate', 'isMum'])
+    .where(sql.ref('isDiscoverable'))
+    .where(isAfterCursor(param, SORT_KEYS))
+    .limit(sql.lit(RECENT_ROW_COUNT));
+  const page = db
+    .selectFrom(recentRows.as('recent'))
+    .select(Object.keys(SORT_KEYS))
+    .where(matchesFilters(param))
+    .where(isNotExcluded())
+    // IS TRUE yields a hashed lookup instead of a join, which would lose the order.
+    .where(sql`(city_id in (select id from cities_in_range)) is true`)
+    .$call(query => limitToPage(query, SORT_KEYS));
+  return selectPageCards(withSearchArea(db, param), {
+    param,
+    page,
+    sortKeys: SORT_KEYS,
+  });
+});
+
+// A wide radius has thousands of cities, but usually enough of the recent members.
+const fetchStackRows = async (context, values) => {
+  const recentRows =
+    values.radiusKm >= WIDE_RADIUS_KM
+      ? await fetchRecentRows(context, values)
+      : [];
+  return recentRows.length > SEARCH_PAGE_SIZE
+    ? recentRows
+    : fetchRowsByCity(context, values);
+};
 
 const recordActivity = definePreparedQuery('record_activity', (db, param) =>
   db
@@ -81,20 +126,12 @@ const recordActivity = definePreparedQuery('record_activity', (db, param) =>
  * The app loads it whenever it is opened, so this also marks her active today.
  */
 export const listStack = async (context, viewer, { cursor, mumsOnly }) => {
-  const [lastActiveOn, createdAt, memberId] = cursor
-    ? decodeCursor(cursor, CURSOR_TYPES)
-    : FIRST_CURSOR_VALUES;
-  const values = getSearchValues(context, viewer, { mumsOnly });
+  const values = {
+    ...getSearchValues(context, viewer, { mumsOnly }),
+    ...getCursorValues(cursor, SORT_KEYS),
+  };
   await recordActivity(context, values);
-  const rows = await fetchStackRows(context, {
-    ...values,
-    lastActiveOn,
-    createdAt,
-    memberId,
-  });
-  return buildPage(rows, {
-    pageSize: SEARCH_PAGE_SIZE,
-    getCursorValues: row => SORT_COLUMNS.map(column => row[column]),
-    presentRow: row => presentCard(context, viewer, row),
-  });
+  return buildCardPage(await fetchStackRows(context, values), SORT_KEYS, row =>
+    presentCard(context, viewer, row),
+  );
 };

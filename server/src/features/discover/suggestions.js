@@ -1,24 +1,27 @@
 import { toInterestMask } from '@amikina/rules/interests';
 import { sql } from 'kysely';
-import { buildPage, decodeCursor } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
-import { selectCitiesInRange } from '../cities/distance.js';
-import { presentCard, selectCardColumns } from './cards.js';
+import { presentCard } from './cards.js';
+import {
+  buildCardPage,
+  getCursorValues,
+  isAfterCursor,
+  limitToPage,
+  SEARCH_PAGE_SIZE,
+  selectPageCards,
+} from './paging.js';
 import {
   getSearchValues,
-  isAfterCursor,
   isNotExcluded,
   matchesFilters,
-  MAX_UUID,
-  orderDescending,
-  PAGE_ROW_LIMIT,
-  SEARCH_PAGE_SIZE,
-  withExcludedMembers,
+  withSearchArea,
 } from './search.js';
 
-const SORT_COLUMNS = ['similarity', 'createdAt', 'memberId'];
-const CURSOR_TYPES = ['float8', 'timestamptz', 'uuid'];
-const FIRST_CURSOR_VALUES = ['infinity', 'infinity', MAX_UUID];
+const SORT_KEYS = {
+  similarity: 'float8',
+  createdAt: 'timestamptz',
+  memberId: 'uuid',
+};
 
 /** The number of candidates that yield the lower bound. It affects speed only. */
 export const BOUND_ROW_COUNT = 1000;
@@ -37,10 +40,6 @@ const computeSimilarity = param =>
  * of the whole set.
  */
 const fetchSuggestionRows = definePreparedQuery('suggestions', (db, param) => {
-  const centerCityId = param('centerCityId', 'integer');
-  const cursorValues = SORT_COLUMNS.map((column, index) =>
-    param(column, CURSOR_TYPES[index]),
-  );
   const similarity = computeSimilarity(param);
 
   const selectCandidates = minSimilarity =>
@@ -56,9 +55,9 @@ const fetchSuggestionRows = definePreparedQuery('suggestions', (db, param) => {
           .offset(sql.lit(0))
           .as('scored'),
       )
-      .select(SORT_COLUMNS)
+      .selectAll()
       .where('similarity', '>', sql.lit(0))
-      .where(isAfterCursor(SORT_COLUMNS, cursorValues))
+      .where(isAfterCursor(param, SORT_KEYS))
       .where(isNotExcluded());
 
   const lowerBound = db
@@ -69,24 +68,16 @@ const fetchSuggestionRows = definePreparedQuery('suggestions', (db, param) => {
     .orderBy('similarity', 'desc')
     .offset(sql.lit(SEARCH_PAGE_SIZE))
     .limit(sql.lit(1));
-  const page = selectCandidates(sql`coalesce(${lowerBound}, 0)`)
-    .$call(query => orderDescending(query, SORT_COLUMNS))
-    .limit(PAGE_ROW_LIMIT);
+  const page = limitToPage(
+    selectCandidates(sql`coalesce(${lowerBound}, 0)`),
+    SORT_KEYS,
+  );
 
-  const pageColumns = SORT_COLUMNS.map(column => `page.${column}`);
-  return withExcludedMembers(db, param)
-    .with('citiesInRange', () =>
-      selectCitiesInRange(
-        centerCityId,
-        param('radiusKm', 'integer'),
-        'memberCities',
-      ),
-    )
-    .selectFrom(page.as('page'))
-    .innerJoin('members', 'members.id', 'page.memberId')
-    .select(pageColumns)
-    .$call(query => selectCardColumns(query, centerCityId))
-    .$call(query => orderDescending(query, pageColumns));
+  return selectPageCards(withSearchArea(db, param), {
+    param,
+    page,
+    sortKeys: SORT_KEYS,
+  });
 });
 
 const presentSuggestion = (context, viewer, row) => {
@@ -103,9 +94,6 @@ export const listSuggestions = async (
   viewer,
   { cursor, mumsOnly },
 ) => {
-  const [similarity, createdAt, memberId] = cursor
-    ? decodeCursor(cursor, CURSOR_TYPES)
-    : FIRST_CURSOR_VALUES;
   if (viewer.interests.length === 0) {
     return { items: [], nextCursor: null };
   }
@@ -116,13 +104,9 @@ export const listSuggestions = async (
       BigInt(`0b${toInterestMask(viewer.interests)}`),
     ),
     interestCount: viewer.interests.length,
-    similarity,
-    createdAt,
-    memberId,
+    ...getCursorValues(cursor, SORT_KEYS),
   });
-  return buildPage(rows, {
-    pageSize: SEARCH_PAGE_SIZE,
-    getCursorValues: row => SORT_COLUMNS.map(column => row[column]),
-    presentRow: row => presentSuggestion(context, viewer, row),
-  });
+  return buildCardPage(rows, SORT_KEYS, row =>
+    presentSuggestion(context, viewer, row),
+  );
 };
