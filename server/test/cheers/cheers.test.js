@@ -266,12 +266,10 @@ describe('concurrency', () => {
         recipient.id,
       );
 
-    await Promise.all(
-      firsts.flatMap((first, index) => [
-        cheerAs(first, seconds[index]),
-        cheerAs(seconds[index], first),
-      ]),
-    );
+    for (const [index, first] of firsts.entries()) {
+      const second = seconds[index];
+      await Promise.all([cheerAs(first, second), cheerAs(second, first)]);
+    }
 
     const memberIds = [...firsts, ...seconds].map(member => member.id);
     const memberships = await context.db

@@ -83,38 +83,56 @@ const fetchWaitingCount = definePreparedQuery(
 );
 
 // The cursor holds only a cheer's id, because its exact time could identify the sender.
-const isAfterCursor = (viewerId, cursor) =>
-  eb(
-    eb.refTuple('cheers.createdAt', 'cheers.id'),
-    '<',
-    eb
-      .selectFrom('cheers as previous')
-      .select(['previous.createdAt', 'previous.id'])
-      .where('previous.id', '=', decodeCursor(cursor, ['uuid'])[0])
-      .where('previous.toUserId', '=', viewerId),
-  );
+const isAfterCheer = (viewerId, cheerId) =>
+  eb.or([
+    eb(cheerId, 'is', null),
+    eb(
+      eb.refTuple('cheers.createdAt', 'cheers.id'),
+      '<',
+      eb
+        .selectFrom('cheers as previous')
+        .select(['previous.createdAt', 'previous.id'])
+        .where('previous.id', '=', cheerId)
+        .where('previous.toUserId', '=', viewerId),
+    ),
+  ]);
+
+const defineWaitingCheersQuery = (name, columns) =>
+  definePreparedQuery(name, (db, param) => {
+    const viewerId = param('viewerId', 'uuid');
+    return selectWaitingCheers(viewerId, db)
+      .select(columns)
+      .where(isAfterCheer(viewerId, param('previousId', 'uuid')))
+      .orderBy('cheers.createdAt', 'desc')
+      .orderBy('cheers.id', 'desc')
+      .limit(sql.lit(DEFAULT_PAGE_SIZE + 1));
+  });
+
+const fetchRevealedRows = defineWaitingCheersQuery(
+  'cheers_revealed',
+  CHEER_COLUMNS,
+);
+const fetchBlurredRows = defineWaitingCheersQuery(
+  'cheers_blurred',
+  BLURRED_CHEER_COLUMNS,
+);
 
 /** Lists the cheers that await the viewer's answer, newest first, with their total `count`. */
 export const listReceivedCheers = async (context, viewer, cursor) => {
-  const [columns, presentCheer] = viewer.perks.seesCheerSenders
-    ? [CHEER_COLUMNS, presentRevealedCheer]
-    : [BLURRED_CHEER_COLUMNS, presentBlurredCheer];
-  const [{ count }] = await fetchWaitingCount(context, { viewerId: viewer.id });
-  if (count === 0) {
-    return { items: [], nextCursor: null, count };
-  }
-  const rows = await selectWaitingCheers(viewer.id, context.db)
-    .select(columns)
-    .$if(Boolean(cursor), query =>
-      query.where(isAfterCursor(viewer.id, cursor)),
-    )
-    .orderBy('cheers.createdAt', 'desc')
-    .orderBy('cheers.id', 'desc')
-    .limit(DEFAULT_PAGE_SIZE + 1)
-    .execute();
-  const page = buildPage(rows, {
+  const [fetchRows, presentCheer] = viewer.perks.seesCheerSenders
+    ? [fetchRevealedRows, presentRevealedCheer]
+    : [fetchBlurredRows, presentBlurredCheer];
+  const values = {
+    viewerId: viewer.id,
+    previousId: cursor ? decodeCursor(cursor, ['uuid'])[0] : null,
+  };
+  const page = buildPage(await fetchRows(context, values), {
     getCursorValues: row => [row.cheerId],
     presentRow: row => presentCheer(context, row),
   });
+  if (!cursor && !page.nextCursor) {
+    return { ...page, count: page.items.length };
+  }
+  const [{ count }] = await fetchWaitingCount(context, values);
   return { ...page, count };
 };

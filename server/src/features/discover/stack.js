@@ -130,8 +130,11 @@ export const listStack = async (context, viewer, { cursor, mumsOnly }) => {
     ...getSearchValues(context, viewer, { mumsOnly }),
     ...getCursorValues(cursor, SORT_KEYS),
   };
-  await recordActivity(context, values);
-  return buildCardPage(await fetchStackRows(context, values), SORT_KEYS, row =>
+  const [rows] = await Promise.all([
+    fetchStackRows(context, values),
+    recordActivity(context, values),
+  ]);
+  return buildCardPage(rows, SORT_KEYS, row =>
     presentCard(context, viewer, row),
   );
 };
