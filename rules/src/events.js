@@ -127,6 +127,7 @@ const eventFields = {
 
 /** The body of POST /events. Validate it with the yup context `{ now: Date }`. */
 export const newEventSchema = defineObject({
+  clientId: defineId(),
   title: eventFields.title.required(TITLE_MESSAGE),
   description: eventFields.description.default(''),
   category: eventFields.category.required(CATEGORY_MESSAGE),

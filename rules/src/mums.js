@@ -1,4 +1,4 @@
-import { defineObject, defineText } from './fields.js';
+import { defineId, defineObject, defineText } from './fields.js';
 import { defineRefusal } from './refusals.js';
 
 export const MIN_TOPIC_LENGTH = 3;
@@ -18,6 +18,7 @@ const postText = defineText({ maxLength: MAX_POST_LENGTH, isMultiline: true });
 
 /** The body of POST /mum-posts. */
 export const newThreadSchema = defineObject({
+  clientId: defineId(),
   topic: defineText({
     minLength: MIN_TOPIC_LENGTH,
     maxLength: MAX_TOPIC_LENGTH,
@@ -27,5 +28,6 @@ export const newThreadSchema = defineObject({
 
 /** The body of POST /mum-posts/:id/replies. */
 export const newReplySchema = defineObject({
+  clientId: defineId(),
   text: postText.required('Write your reply.'),
 });

@@ -5,6 +5,7 @@ export const up = db =>
     create table events (
       id uuid primary key,
       host_id uuid references members on delete set null,
+      client_id uuid,
       conversation_id uuid not null unique references conversations,
       title text not null,
       description text not null,
@@ -28,7 +29,7 @@ export const up = db =>
       is_cancelled boolean not null default false,
       created_at timestamptz(3) not null
     );
-    create index on events (host_id);
+    create unique index on events (host_id, client_id);
     create index on events (city_id, start_at, id) include (host_id)
       where not is_cancelled;
     create index on events (city_id, category, start_at, id) include (host_id)

@@ -8,6 +8,7 @@ export const up = db =>
       -- Orders posts that share a timestamp.
       seq integer generated always as identity,
       author_id uuid references members on delete set null,
+      client_id uuid,
       parent_id uuid references mum_posts on delete cascade,
       topic text,
       text text not null,
@@ -17,7 +18,7 @@ export const up = db =>
       check ((parent_id is null) = (topic is not null)),
       check ((parent_id is null) = (last_posted_at is not null))
     );
-    create index on mum_posts (author_id);
+    create unique index on mum_posts (author_id, client_id);
     create index on mum_posts (parent_id, seq) where parent_id is not null;
     create index on mum_posts (last_posted_at, seq) where parent_id is null and not is_hidden;
   `.execute(db);

@@ -83,6 +83,7 @@ test('a filled form creates the event and opens it', async () => {
   await pressControl('Weekly', 'radio');
   await pressControl('Publish event');
   expect(phone.api.listRequests('POST /events')[0].body).toEqual({
+    clientId: expect.any(String),
     title: 'Evening run',
     description: '',
     category: 'sports',

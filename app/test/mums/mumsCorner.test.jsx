@@ -105,3 +105,17 @@ test('turning the mum toggle off closes the corner and clears its cache', async 
   expect(screen.queryByText(reply.text)).toBeNull();
   expect(readCacheEntries()).toEqual([]);
 });
+
+test('only a retried reply reuses its clientId', async () => {
+  const { phone } = await renderThread();
+  const route = 'POST /mum-posts/:id/replies';
+  phone.api.refuseNext(route, RATE_LIMITED);
+  await sendReply('Try the pool.');
+  await pressControl('Send reply');
+  await sendReply('Try the pool.');
+  const [failed, retried, repeated] = phone.api
+    .listRequests(route)
+    .map(request => request.body.clientId);
+  expect(retried).toBe(failed);
+  expect(repeated).not.toBe(failed);
+});

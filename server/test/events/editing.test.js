@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { buildEventInput } from '../support/eventFactories.js';
 import { CITY_IDS, createPhoto } from '../support/memberFactories.js';
@@ -173,4 +174,15 @@ test('the upload of another member is refused as the photo', async () => {
   const photo = await createPhoto(fixture.context, fixture.stranger);
   const { body } = await postEvent({ photoId: photo.id });
   assert.deepEqual(Object.keys(body.error.fields), ['photoId']);
+});
+
+test('a repeated clientId stores one event', async () => {
+  const photo = await createPhoto(fixture.context, fixture.host);
+  const fields = { clientId: randomUUID(), photoId: photo.id };
+  const [first, second] = await Promise.all([
+    postEvent(fields),
+    postEvent(fields),
+  ]);
+  assert.equal(second.body.id, first.body.id);
+  assert.equal((await fixture.listTitles(fixture.host)).length, 1);
 });

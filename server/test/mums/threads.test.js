@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 import { updateMember } from '../../src/features/members/actions.js';
 import { mumLifecycle } from '../../src/features/mums/lifecycle.js';
@@ -225,4 +226,13 @@ test('her export holds only her own posts', async () => {
     mumPosts.map(post => post.text),
     ['Try the pool.'],
   );
+});
+
+test('a repeated clientId stores one thread', async () => {
+  const body = { clientId: randomUUID(), topic: 'Naps', text: 'Any tips?' };
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => server.sendRequest(amira, 'POST', '/mum-posts', body)),
+  );
+  assert.equal(second.body.id, first.body.id);
+  assert.equal((await listThreads(amira)).length, 1);
 });

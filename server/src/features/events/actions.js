@@ -31,7 +31,7 @@ const attachEventPhoto = async (transaction, hostId, photoId) => {
   return photo;
 };
 
-/** Creates the event with its group chat, and returns its id. */
+/** Creates the event with its group chat, and returns its id. A repeated `clientId` returns the first. */
 export const createEvent = (context, viewer, input) =>
   runInTransaction(context, async transaction => {
     const { localStart, recurrence, photoId, ...columns } = input;
@@ -41,6 +41,15 @@ export const createEvent = (context, viewer, input) =>
     assertFutureStart(schedule, now);
 
     await lockActiveViewer(transaction, viewer);
+    const existing = await transaction.db
+      .selectFrom('events')
+      .select('id')
+      .where('hostId', '=', viewer.id)
+      .where('clientId', '=', input.clientId ?? null)
+      .executeTakeFirst();
+    if (existing) {
+      return existing.id;
+    }
     const eventId = randomUUID();
     const photo = await attachEventPhoto(transaction, viewer.id, photoId);
     const conversationId = await createEventConversation(transaction, {

@@ -72,18 +72,29 @@ export const listReplies = async (context, viewer, threadId, cursor) => {
   );
 };
 
+/** A repeated `clientId` returns the first post. */
 const insertPost = ({ db }, columns) =>
   db
     .insertInto('mumPosts')
     .values(columns)
+    .onConflict(conflict =>
+      conflict
+        .columns(['authorId', 'clientId'])
+        .doUpdateSet({ authorId: columns.authorId }),
+    )
     .returning(POST_COLUMNS)
     .executeTakeFirstOrThrow();
 
-export const createThread = async (context, viewer, { topic, text }) => {
+export const createThread = async (
+  context,
+  viewer,
+  { clientId, topic, text },
+) => {
   assertMumsCornerAccess(viewer);
   const now = context.clock.now();
   const row = await insertPost(context, {
     authorId: viewer.id,
+    clientId,
     topic,
     text,
     createdAt: now,
@@ -92,7 +103,7 @@ export const createThread = async (context, viewer, { topic, text }) => {
   return presentThread(context, { ...row, topic, replyCount: 0 });
 };
 
-export const createReply = (context, viewer, threadId, { text }) =>
+export const createReply = (context, viewer, threadId, { clientId, text }) =>
   runInTransaction(context, async transaction => {
     await getThread(transaction, viewer, threadId);
     const now = context.clock.now();
@@ -103,6 +114,7 @@ export const createReply = (context, viewer, threadId, { text }) =>
       .execute();
     const row = await insertPost(transaction, {
       authorId: viewer.id,
+      clientId,
       parentId: threadId,
       text,
       createdAt: now,

@@ -4,6 +4,7 @@ import { createEvent, updateEvent } from '../../../services/eventsApi';
 import { useMe } from '../../../store/meStore';
 import { useSession } from '../../../store/sessionContext';
 import { useAppForm } from '../../../utils/useAppForm';
+import { useIdempotentSend } from '../../../utils/useIdempotentSend';
 import { usePhotoUploadStore } from '../../me/store/photoUploadStore';
 import { storeEvent } from './eventQueries';
 
@@ -27,12 +28,13 @@ const buildEmptyValues = me => ({
 export const useEventForm = (event, onSaved) => {
   const session = useSession();
   const me = useMe();
+  const sendOnce = useIdempotentSend();
   const saveWithPhotos = usePhotoUploadStore(state => state.saveWithPhotos);
 
   const saveEvent = async fields => {
     const savedEvent = event
       ? await updateEvent(session.client, event.id, fields)
-      : await createEvent(session.client, fields);
+      : await sendOnce(fields, body => createEvent(session.client, body));
     storeEvent(session, savedEvent);
     onSaved(savedEvent);
   };

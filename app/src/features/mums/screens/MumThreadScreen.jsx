@@ -12,6 +12,7 @@ import {
 import { palette, radii, spacing } from '../../../constants/theme';
 import { createReply } from '../../../services/mumsApi';
 import { useSession } from '../../../store/sessionContext';
+import { useIdempotentSend } from '../../../utils/useIdempotentSend';
 import { ReportSheet } from '../../safety/components/ReportSheet';
 import { MumPost } from '../components/MumPost';
 import { MumsOnly } from '../components/MumsOnly';
@@ -26,7 +27,9 @@ const OpeningPost = ({ thread, replies, onReport }) => (
     </Text>
     <MumPost post={thread} onReport={onReport} />
     <LabelledRule
-      label={formatReplyCount(Math.max(thread.replyCount, replies.items.length))}
+      label={formatReplyCount(
+        Math.max(thread.replyCount, replies.items.length),
+      )}
     />
     {Boolean(replies.nextCursor) && (
       <Button
@@ -42,6 +45,7 @@ const OpeningPost = ({ thread, replies, onReport }) => (
 const Thread = ({ thread, onReport }) => {
   const { client } = useSession();
   const replies = useMumReplies(thread.id);
+  const sendOnce = useIdempotentSend();
   const listRef = useRef(null);
   const [sentReplyId, setSentReplyId] = useState(null);
 
@@ -52,7 +56,9 @@ const Thread = ({ thread, onReport }) => {
   }, [sentReplyId]);
 
   const handleReply = async fields => {
-    const reply = await createReply(client, thread.id, fields);
+    const reply = await sendOnce(fields, body =>
+      createReply(client, thread.id, body),
+    );
     replies.updateItems(items => [
       reply,
       ...items.filter(item => item.id !== reply.id),
@@ -76,7 +82,12 @@ const Thread = ({ thread, onReport }) => {
           <MumPost post={item} onReport={onReport} style={styles.reply} />
         )}
         empty={
-          <Text variant="small" color="inkSoft" align="center" style={styles.empty}>
+          <Text
+            variant="small"
+            color="inkSoft"
+            align="center"
+            style={styles.empty}
+          >
             Be the first to reply.
           </Text>
         }

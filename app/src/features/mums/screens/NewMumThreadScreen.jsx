@@ -16,16 +16,18 @@ import { createThread } from '../../../services/mumsApi';
 import { useIsOffline } from '../../../store/runtimeContext';
 import { useSession } from '../../../store/sessionContext';
 import { useAppForm } from '../../../utils/useAppForm';
+import { useIdempotentSend } from '../../../utils/useIdempotentSend';
 
 export const NewMumThreadScreen = ({ navigation }) => {
   const { client } = useSession();
   const isOffline = useIsOffline();
+  const sendOnce = useIdempotentSend();
 
   const { control, formState, submit } = useAppForm({
     schema: newThreadSchema,
     defaultValues: { topic: '', text: '' },
     onSubmit: async fields => {
-      const thread = await createThread(client, fields);
+      const thread = await sendOnce(fields, body => createThread(client, body));
       if (navigation.isFocused()) {
         navigation.replace('MumThread', { postId: thread.id });
       }
