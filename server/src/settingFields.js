@@ -35,3 +35,16 @@ export const defineJsonObjectSetting = () =>
       }
     })
     .typeError(({ path }) => `${path} must be a JSON object`);
+
+/** Makes each of `fields` required as soon as one of them is set. */
+export const requireTogether = fields =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, schema]) => [
+      name,
+      schema.test({
+        message: `${name} is required with this store's other settings`,
+        test: (value, { parent }) =>
+          Boolean(value) || Object.keys(fields).every(other => !parent[other]),
+      }),
+    ]),
+  );

@@ -1,12 +1,15 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+/** The same in a directory and a bucket, so that photos can be copied between them. */
+export const getRelativePhotoPath = key => `${key.slice(0, 2)}/${key}`;
+
 /**
  * The photo store interface over a local `directory`: `writeFile(key, bytes)`,
  * `readFile(key)` and `deleteFile(key)`, which accepts a missing key.
  */
 export const createDirectoryPhotoStore = directory => {
-  const getPath = key => path.join(directory, key.slice(0, 2), key);
+  const getPath = key => path.join(directory, getRelativePhotoPath(key));
   return {
     async writeFile(key, bytes) {
       await fs.mkdir(path.dirname(getPath(key)), {

@@ -17,6 +17,7 @@ import { string } from 'yup';
 import {
   defineJsonObjectSetting,
   defineListSetting,
+  requireTogether,
 } from '../settingFields.js';
 import { APPLE_ROOT_CERTIFICATE } from './stores/appleRootCertificate.js';
 import { createAppStoreVerifier } from './stores/appStore.js';
@@ -39,19 +40,6 @@ const parsePrivateKey = pem => {
     return undefined;
   }
 };
-
-/** Makes each of `fields` required as soon as one of them is set. */
-const requireTogether = fields =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, schema]) => [
-      name,
-      schema.test({
-        message: `${name} is required with this store's other settings`,
-        test: (value, { parent }) =>
-          Boolean(value) || Object.keys(fields).every(other => !parent[other]),
-      }),
-    ]),
-  );
 
 const defineAppIdSetting = () =>
   string().matches(
