@@ -1,7 +1,9 @@
 import Fastify, { LogController } from 'fastify';
 import { routePlugins, socketHandlers } from './features/registry.js';
 import { addAccessHook } from './http/accessHook.js';
+import { addConnectionDraining } from './http/connectionDraining.js';
 import { addErrorHandlers, sendError } from './http/errorHandlers.js';
+import { addJsonParser } from './http/jsonParser.js';
 import { registerOpenApi } from './http/openApi.js';
 import { systemRoutes } from './http/systemRoutes.js';
 import { createValidatorCompiler } from './http/validatorCompiler.js';
@@ -30,7 +32,9 @@ export const buildServer = async services => {
   const context = { ...services, io: createSocketServer(app, services) };
   app.decorate('context', context);
   app.setValidatorCompiler(createValidatorCompiler(context.clock));
+  addJsonParser(app);
   addErrorHandlers(app);
+  addConnectionDraining(app);
   acceptConnections(context, socketHandlers);
   await registerOpenApi(app);
 

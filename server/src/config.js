@@ -43,6 +43,10 @@ const configSchema = object({
     ),
   ),
   DATABASE_POOL_SIZE: defineIntegerSetting().min(4).default(16),
+  DATABASE_TIMEOUT_SECONDS: defineIntegerSetting()
+    .min(0)
+    .max(86_400)
+    .default(30),
   REQUESTS_PER_MINUTE: defineIntegerSetting().min(1).default(1200),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
   PRIVACY_POLICY_URL: defineUrlSetting(),

@@ -6,7 +6,7 @@ export const MAX_PAYLOAD_BYTES = 64 * 1024;
 export const MAX_NESTING_DEPTH = 8;
 export const MAX_COLLECTION_SIZE = 200;
 
-const assertBoundedStructure = (value, depth) => {
+const assertSafeStructure = (value, depth) => {
   if (typeof value !== 'object' || value === null) {
     return;
   }
@@ -15,13 +15,17 @@ const assertBoundedStructure = (value, depth) => {
       message: `The request is nested more than ${MAX_NESTING_DEPTH} levels deep.`,
     });
   }
+  // yup's casts convert a value to a string, which throws for such an object.
+  if (Object.hasOwn(value, 'toString')) {
+    throw new Refusal(INVALID, { message: 'No field is named "toString".' });
+  }
   const children = Object.values(value);
   if (children.length > MAX_COLLECTION_SIZE) {
     throw new Refusal(TOO_LARGE, {
       message: `The request has more than ${MAX_COLLECTION_SIZE} entries in one list.`,
     });
   }
-  children.forEach(child => assertBoundedStructure(child, depth + 1));
+  children.forEach(child => assertSafeStructure(child, depth + 1));
 };
 
 const toInvalidRefusal = validationError => {
@@ -37,7 +41,7 @@ const toInvalidRefusal = validationError => {
 
 /** Returns `input` cast by the yup `schema`, or throws a Refusal. */
 export const validateInput = (schema, input, clock) => {
-  assertBoundedStructure(input, 1);
+  assertSafeStructure(input, 1);
   try {
     return schema.validateSync(input ?? {}, {
       abortEarly: false,

@@ -1,3 +1,4 @@
+import { abandonedJobSweepJob } from '../jobs/abandonedJobs.js';
 import { mailSweepJob, memberMailJob } from '../jobs/mail.js';
 import { erasureJob, erasureRetryJob } from './account/deletion.js';
 import { privacyRoutes } from './account/privacyRoutes.js';
@@ -52,6 +53,7 @@ export const socketHandlers = [
 ];
 
 export const jobDefinitions = [
+  abandonedJobSweepJob,
   memberMailJob,
   mailSweepJob,
   supportMailJob,

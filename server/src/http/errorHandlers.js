@@ -1,12 +1,15 @@
 import { INVALID, SERVER_ERROR, TOO_LARGE } from '@amikina/rules/refusals';
 import { createNotFoundRefusal, Refusal } from '../Refusal.js';
+import { MAX_PAYLOAD_BYTES } from '../validation.js';
 
 const toRefusal = error => {
   if (error instanceof Refusal) {
     return error;
   }
   if (error.statusCode === TOO_LARGE.status) {
-    return new Refusal(TOO_LARGE);
+    return new Refusal(TOO_LARGE, {
+      message: `A request can be at most ${MAX_PAYLOAD_BYTES / 1024} KB.`,
+    });
   }
   // Fastify's own client errors, such as malformed JSON, name their cause.
   if (error.statusCode >= 400 && error.statusCode < 500) {

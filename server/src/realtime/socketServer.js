@@ -20,7 +20,12 @@ export const createSocketServer = (app, { socketAdapter }) => {
   });
   // Closing the transports, unlike disconnect(), lets clients reconnect by themselves.
   app.addHook('preClose', async () => {
+    const connections = Object.values(io.engine.clients).map(
+      client => client.request.socket,
+    );
     io.engine.close();
+    // A phone that lost its network never answers the closing handshake.
+    connections.forEach(connection => connection.destroySoon());
     await io.of('/').adapter.close();
   });
   return io;

@@ -9,6 +9,7 @@ import { TOO_LARGE } from '@amikina/rules/refusals';
 import multipart from '@fastify/multipart';
 import { ACCESS_APPLICANT, ACCESS_OPEN } from '../../access/viewer.js';
 import { describeObject } from '../../http/replySchemas.js';
+import { createUploadQueue } from '../../http/uploadQueue.js';
 import { createFieldRefusal, Refusal } from '../../Refusal.js';
 import { readSignedPhoto, storePhoto } from './actions.js';
 import { PHOTO_SIZES } from './encodePhoto.js';
@@ -31,23 +32,31 @@ const signedQuerySchema = defineObject({
   signature: defineText({ maxLength: 100 }).default(''),
 });
 
-const readUpload = async request => {
+async function* readUploadChunks(request) {
+  let part;
   try {
-    const file = await request.file();
-    return await file.toBuffer();
-  } catch (error) {
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE'
-      ? new Refusal(TOO_LARGE, {
-          message: `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
-        })
-      : createFieldRefusal(
-          'file',
-          'Send one photo as the multipart field "file".',
-        );
+    part = await request.file();
+    for await (const chunk of part.file) {
+      if (part.file.truncated) {
+        break;
+      }
+      yield chunk;
+    }
+  } catch {
+    throw createFieldRefusal(
+      'file',
+      'Send one photo as the multipart field "file".',
+    );
   }
-};
+  if (part.file.truncated) {
+    throw new Refusal(TOO_LARGE, {
+      message: `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+    });
+  }
+}
 
 export const photoRoutes = async (app, { context }) => {
+  const queueUpload = createUploadQueue();
   await app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
   });
@@ -63,7 +72,9 @@ export const photoRoutes = async (app, { context }) => {
     handler: async request =>
       presentPhoto(
         context,
-        await storePhoto(context, request.viewer.id, await readUpload(request)),
+        await queueUpload(readUploadChunks(request), bytes =>
+          storePhoto(context, request.viewer.id, bytes),
+        ),
       ),
   });
 
