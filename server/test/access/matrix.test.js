@@ -14,7 +14,7 @@ import { LIVE_SURFACES, performOthersActions } from './liveSurfaces.js';
 import { getSurfaceKey } from './probes.js';
 import { READ_SURFACES } from './readSurfaces.js';
 import { RELATIONSHIPS } from './relationships.js';
-import { createScenario } from './scenario.js';
+import { createScenario, saveUrls } from './scenario.js';
 import { WRITE_SURFACES } from './writeSurfaces.js';
 
 const SURFACES = [...READ_SURFACES, ...LIVE_SURFACES, ...WRITE_SURFACES];
@@ -26,25 +26,13 @@ const { context } = server;
 after(() => server.close());
 beforeEach(() => clearDatabase(context.pool));
 
-const saveUrls = async ({ viewer, candidate, agreedMeeting }) => {
-  const fetchBody = async (method, url) =>
-    (await server.sendRequest(viewer, method, url)).body;
-  return {
-    photo: (await fetchBody('GET', `/members/${candidate.id}`)).photoUrls[0],
-    calendar: (
-      await fetchBody('POST', `/meetings/${agreedMeeting.id}/calendar-link`)
-    ).url,
-    export: (await fetchBody('POST', '/me/export-link')).url,
-  };
-};
-
 /** The actor's phone is connected before the relationship begins. */
 const arrangeScenario = async relationship => {
   const scenario = await createScenario(context);
   const actor = relationship.actsAsStranger
     ? scenario.stranger
     : scenario.viewer;
-  const savedUrls = await saveUrls(scenario);
+  const savedUrls = await saveUrls(server, scenario);
   await createPushToken(context, actor);
   const socket = await server.connectSocket(actor);
 

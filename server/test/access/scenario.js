@@ -101,3 +101,19 @@ export const createScenario = async context => {
     receivedCheer: await createCheer(context, others.cheerSender, viewer),
   };
 };
+
+/** Returns signed URLs that the scenario's viewer has obtained. */
+export const saveUrls = async (
+  server,
+  { viewer, candidate, agreedMeeting },
+) => {
+  const fetchBody = async (method, url) =>
+    (await server.sendRequest(viewer, method, url)).body;
+  return {
+    photo: (await fetchBody('GET', `/members/${candidate.id}`)).photoUrls[0],
+    calendar: (
+      await fetchBody('POST', `/meetings/${agreedMeeting.id}/calendar-link`)
+    ).url,
+    export: (await fetchBody('POST', '/me/export-link')).url,
+  };
+};

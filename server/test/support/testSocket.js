@@ -24,6 +24,7 @@ export const connectTestSocket = (url, token) =>
       socket.receivedEvents.push({ event, payload }),
     );
     socket.once('connect', () => resolve(socket));
+    socket.once('disconnect', reason => reject(new Error(reason)));
     socket.once('connect_error', error => {
       socket.close();
       reject(error);
