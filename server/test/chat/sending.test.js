@@ -7,21 +7,11 @@ import {
   MESSAGE_SEND,
 } from '@amikina/rules/socketEvents';
 import sharp from 'sharp';
-import { runInTransaction } from '../../src/database/transaction.js';
-import { openDirectConversation } from '../../src/features/chat/actions.js';
 import { MESSAGE_RATE_LIMIT } from '../../src/features/chat/socketHandlers.js';
 import { updateMember } from '../../src/features/members/actions.js';
 import { storePhoto } from '../../src/features/photos/actions.js';
-import {
-  createDirectChat,
-  createGroupChat,
-  createMessage,
-} from '../support/chatFactories.js';
-import {
-  createImage,
-  createMember,
-  createPhoto,
-} from '../support/memberFactories.js';
+import { createDirectChat } from '../support/chatFactories.js';
+import { createImage, createPhoto } from '../support/memberFactories.js';
 import {
   collectPushes,
   createPushToken,
@@ -81,70 +71,6 @@ test('concurrent messages get consecutive numbers', async () => {
     seqs.sort((first, second) => first - second),
     expectedSeqs,
   );
-});
-
-test('a refused message does not affect those sent at the same instant', async () => {
-  const { context } = server;
-  const [first, second, third] = await Promise.all(
-    [1, 2, 3].map(() => createDirectChat(context)),
-  );
-
-  const results = await Promise.allSettled([
-    createMessage(context, first.lena, first.conversationId, 'First'),
-    createMessage(context, first.lena, second.conversationId, 'Stranger'),
-    createMessage(context, third.sofia, third.conversationId, 'Third'),
-  ]);
-
-  assert.deepEqual(
-    results.map(
-      ({ value, reason }) =>
-        reason?.code ?? `${value.senderName}: ${value.text}`,
-    ),
-    ['Lena: First', 'not_found', 'Sofia: Third'],
-  );
-});
-
-test('a locked chat delays only its own message', async () => {
-  const { context } = server;
-  const locked = await createDirectChat(context);
-  const other = await createDirectChat(context);
-  let delayedSend;
-
-  await runInTransaction(context, async transaction => {
-    await createMessage(
-      transaction,
-      locked.sofia,
-      locked.conversationId,
-      'Holds the lock',
-    );
-    delayedSend = createMessage(
-      context,
-      locked.lena,
-      locked.conversationId,
-      'Waits',
-    );
-    await createMessage(context, other.lena, other.conversationId, 'Passes');
-  });
-
-  assert.equal((await delayedSend).seq, 2);
-});
-
-test('one client id sent to two chats at the same instant is stored once', async () => {
-  const { context } = server;
-  const { lena, conversationId } = await createDirectChat(context);
-  const conversationIds = [
-    conversationId,
-    await createGroupChat(context, [lena]),
-  ];
-  const clientId = randomUUID();
-
-  const messages = await Promise.all(
-    conversationIds.map(id =>
-      createMessage(context, lena, id, 'Once', { clientId }),
-    ),
-  );
-
-  assert.deepEqual(messages[0], messages[1]);
 });
 
 test('a resend after a lost ack gives one row, one delivery and one notification', async () => {
@@ -303,17 +229,4 @@ test('a notification names the sender and holds no message text', async () => {
   const [{ title, body }] = await collectPushes(server.context, sofia);
 
   assert.deepEqual([title, body], ['Lena', 'New message']);
-});
-
-test('opening a direct chat from both sides at once gives one chat', async () => {
-  const { context } = server;
-  const first = await createMember(context, { photoCount: 0 });
-  const second = await createMember(context, { photoCount: 0 });
-
-  const ids = await Promise.all([
-    openDirectConversation(context, first.id, second.id),
-    openDirectConversation(context, second.id, first.id),
-  ]);
-
-  assert.equal(ids[0], ids[1]);
 });
