@@ -14,7 +14,7 @@ const HAIR = {
   copper: '#B9532B',
   blonde: '#DDA548',
 };
-const COLORS = {
+const TINTS = {
   teal: '#2C8C88',
   sun: '#FFC95C',
   cream: '#FFEBD2',
@@ -78,7 +78,7 @@ export const WomenOnlyScene = () => (
       skin={SKIN.light}
       hair={HAIR.copper}
       hairStyle="long"
-      top={COLORS.teal}
+      top={TINTS.teal}
     />
     <Woman
       transform="translate(210 150) rotate(-5) scale(0.92)"
@@ -92,13 +92,13 @@ export const WomenOnlyScene = () => (
       skin={SKIN.dark}
       hair={HAIR.black}
       hairStyle="curls"
-      top={COLORS.sun}
+      top={TINTS.sun}
     />
   </Scene>
 );
 
 export const FriendshipScene = () => (
-  <Scene background={COLORS.violet}>
+  <Scene background={TINTS.violet}>
     <Circle cx={140} cy={190} r={122} fill={palette.lilac} />
     <Path
       d="M140 132v-18M124 136l-8-13M156 136l8-13"
@@ -123,7 +123,7 @@ export const FriendshipScene = () => (
       skin={SKIN.light}
       hair={HAIR.blonde}
       hairStyle="bob"
-      top={COLORS.teal}
+      top={TINTS.teal}
     />
   </Scene>
 );
@@ -131,7 +131,7 @@ export const FriendshipScene = () => (
 const AWNING_STRIPE_OFFSETS = [0, 40, 80, 120, 160, 200, 240];
 
 export const CafeScene = () => (
-  <Scene background={COLORS.cream}>
+  <Scene background={TINTS.cream}>
     {AWNING_STRIPE_OFFSETS.map((x, index) => (
       <Path
         key={x}
@@ -139,7 +139,7 @@ export const CafeScene = () => (
         fill={index % 2 ? palette.page : palette.accent}
       />
     ))}
-    <Sparkle x={140} y={102} color={COLORS.sun} />
+    <Sparkle x={140} y={102} color={TINTS.sun} />
     <Woman
       transform="translate(82 142) rotate(5) scale(0.95)"
       skin={SKIN.olive}
@@ -152,9 +152,9 @@ export const CafeScene = () => (
       skin={SKIN.brown}
       hair={HAIR.brown}
       hairStyle="curls"
-      top={COLORS.teal}
+      top={TINTS.teal}
     />
-    <Rect y={252} width={280} height={60} fill={COLORS.sun} />
+    <Rect y={252} width={280} height={60} fill={TINTS.sun} />
     <Cup transform="translate(96 260) scale(-1 1)" />
     <Cup transform="translate(184 260)" />
   </Scene>

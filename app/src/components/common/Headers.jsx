@@ -1,10 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, palette, spacing } from '../../constants/theme';
 import { IconTile } from './IconButtons';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+
+// Keeps the light status bar legible over any photo, and over scrolled content.
+const STATUS_BAR_SCRIM = [
+  palette.scrim,
+  palette.scrimLight,
+  palette.transparent,
+];
 
 const BackTile = ({ onBack, ...tileProps }) => {
   const navigation = useNavigation();
@@ -73,11 +81,19 @@ export const BarHeader = ({ title, right, onBack, children }) => (
 /** Floats over a full-bleed photo, so it must follow the photo in the tree. */
 export const PhotoHeader = ({ right, onBack }) => {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
-    <View style={[styles.photo, { top: insets.top + spacing.md }]}>
-      <BackTile tone="scrim" size={MIN_TOUCH_SIZE} onBack={onBack} />
-      {right}
-    </View>
+    <>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM}
+        style={[styles.statusBarScrim, { height: insets.top + spacing.md }]}
+      />
+      <View style={[styles.photo, { top: insets.top + spacing.md }]}>
+        <BackTile tone="scrim" size={MIN_TOUCH_SIZE} onBack={onBack} />
+        {right}
+      </View>
+    </>
   );
 };
 
@@ -110,6 +126,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   barAction: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   photo: {
     position: 'absolute',
     left: spacing.lg,
