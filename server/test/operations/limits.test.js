@@ -124,6 +124,26 @@ test('a huge upload is refused before it has arrived', async () => {
   );
 });
 
+for (const [description, size, pngOptions, messagePattern] of [
+  ['very wide', { width: 20_000, height: 2 }, {}, /16384 pixels/],
+  [
+    'large interlaced',
+    { width: 4001, height: 4000 },
+    { progressive: true, compressionLevel: 1 },
+    /16 megapixels/,
+  ],
+]) {
+  test(`the refusal of a ${description} photo names the limit`, async () => {
+    const png = await createImage(size)
+      .toColourspace('b-w')
+      .png(pngOptions)
+      .toBuffer();
+    const { status, body } = await uploadPhoto(server, member, png);
+    assert.equal(status, 413);
+    assert.match(body.error.message, messagePattern);
+  });
+}
+
 test('stalled uploads do not block another upload', async () => {
   const upload = await encodeUnfinishedUpload(1000);
   const requests = Array.from({ length: 20 }, () =>

@@ -18,6 +18,10 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const HEIC_FILE_TYPE = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)$/;
 const JPEG_QUALITY = 82;
 
+// The decoder buffers whole rows, and all of a progressive or interlaced image.
+const MAX_UPLOAD_EDGE_PIXELS = 16_384;
+const MAX_PROGRESSIVE_MEGAPIXELS = 16;
+
 const createFormatRefusal = format =>
   createFieldRefusal(
     'file',
@@ -31,6 +35,22 @@ const refuseUnreadable = () => {
   );
 };
 
+const assertAcceptedDimensions = ({ width, height, isProgressive }) => {
+  const maxMegapixels = isProgressive
+    ? MAX_PROGRESSIVE_MEGAPIXELS
+    : MAX_UPLOAD_MEGAPIXELS;
+  if (width * height > maxMegapixels * 1e6) {
+    throw new Refusal(TOO_LARGE, {
+      message: `A ${isProgressive ? 'progressive photo' : 'photo'} can have at most ${maxMegapixels} megapixels.`,
+    });
+  }
+  if (Math.max(width, height) > MAX_UPLOAD_EDGE_PIXELS) {
+    throw new Refusal(TOO_LARGE, {
+      message: `A photo can be at most ${MAX_UPLOAD_EDGE_PIXELS} pixels wide or high.`,
+    });
+  }
+};
+
 const assertAcceptedImage = async bytes => {
   // sharp cannot decode HEIC, the format that iPhones save.
   if (HEIC_FILE_TYPE.test(bytes.toString('latin1', 4, 12))) {
@@ -39,7 +59,7 @@ const assertAcceptedImage = async bytes => {
   if (bytes.length === 0) {
     refuseUnreadable();
   }
-  const { format, width, height } = await sharp(bytes, {
+  const { format, ...metadata } = await sharp(bytes, {
     limitInputPixels: false,
   })
     .metadata()
@@ -47,11 +67,7 @@ const assertAcceptedImage = async bytes => {
   if (!ACCEPTED_FORMATS.includes(format)) {
     throw createFormatRefusal(format.toUpperCase());
   }
-  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6) {
-    throw new Refusal(TOO_LARGE, {
-      message: `A photo can have at most ${MAX_UPLOAD_MEGAPIXELS} megapixels.`,
-    });
-  }
+  assertAcceptedDimensions(metadata);
 };
 
 const fitWithin = (image, edgePixels) =>
