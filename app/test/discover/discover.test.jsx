@@ -261,6 +261,20 @@ describe('MemberDetailScreen', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('skipping a member who cheered her dismisses that cheer', async () => {
+    const receivedCheerId = buildId();
+    const phone = createPhone({ cards: [{ ...mia, receivedCheerId }] });
+    await renderApp(phone, {
+      screen: 'MemberDetail',
+      params: { memberId: mia.id },
+    });
+
+    await pressControl('Skip Mia');
+
+    const [request] = phone.api.listRequests('POST /cheers/:id/dismiss');
+    expect(request.params.id).toBe(receivedCheerId);
+  });
+
   test('a member who has left is removed from the deck', async () => {
     const phone = createPhone();
     await renderApp(phone);

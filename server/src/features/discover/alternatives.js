@@ -59,10 +59,14 @@ const listCitiesBeyondRadius = async (context, values) => {
   return cities.slice(0, MAX_CITY_COUNT);
 };
 
-const hasUnfilteredCandidates = async (context, viewer) => {
+const hasUnfilteredCandidates = async (context, viewer, { mumsOnly }) => {
+  if (!mumsOnly && viewer.minAge === null && viewer.maxAge === null) {
+    return false;
+  }
   const unfilteredViewer = { ...viewer, minAge: null, maxAge: null };
   const cities = await fetchNearestCities(context, {
     ...getSearchValues(context, unfilteredViewer, { mumsOnly: false }),
+    // The inner bound is exclusive, and the centre's own distance is 0.
     innerKm: -1,
     outerKm: viewer.radiusKm,
   });
@@ -77,7 +81,7 @@ const findWiderRadiusKm = nearestCity =>
 /**
  * Returns what would refill an empty stack: the nearest cities beyond the
  * radius that have candidates, the smallest radius that reaches one, and
- * whether the radius holds candidates once the age and Mums filters are off.
+ * whether turning off her age range and Mums filter would find any.
  */
 export const findAlternatives = async (context, viewer, filters) => {
   const cities = await listCitiesBeyondRadius(
@@ -90,6 +94,10 @@ export const findAlternatives = async (context, viewer, filters) => {
       distanceKm: Math.round(row.distanceKm),
     })),
     widerRadiusKm: findWiderRadiusKm(cities[0]),
-    hasMembersWithoutFilters: await hasUnfilteredCandidates(context, viewer),
+    hasMembersWithoutFilters: await hasUnfilteredCandidates(
+      context,
+      viewer,
+      filters,
+    ),
   };
 };

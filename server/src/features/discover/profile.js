@@ -19,16 +19,13 @@ const fetchProfileRows = definePreparedQuery('member_profile', (db, param) => {
     db.selectFrom('members'),
     param('centerCityId', 'integer'),
   )
-    .select(eb => [
+    .select([
       selectDirectConversationId(viewerId, memberId).as('conversationId'),
       hasCheered(viewerId, memberId).as('hasSentCheer'),
-      eb
-        .exists(
-          selectWaitingCheers(viewerId)
-            .select('cheers.id')
-            .where('cheers.fromUserId', '=', memberId),
-        )
-        .as('hasWaitingCheer'),
+      selectWaitingCheers(viewerId)
+        .select('cheers.id')
+        .where('cheers.fromUserId', '=', memberId)
+        .as('waitingCheerId'),
     ])
     .where('members.id', '=', memberId)
     .where(eb =>
@@ -36,7 +33,7 @@ const fetchProfileRows = definePreparedQuery('member_profile', (db, param) => {
     );
 });
 
-const getRelationship = (viewer, row) => {
+const getRelationship = (viewer, row, receivedCheerId) => {
   if (row.id === viewer.id) {
     return RELATIONSHIP_SELF;
   }
@@ -46,9 +43,7 @@ const getRelationship = (viewer, row) => {
   if (row.hasSentCheer) {
     return RELATIONSHIP_CHEER_SENT;
   }
-  return row.hasWaitingCheer && viewer.perks.seesCheerSenders
-    ? RELATIONSHIP_CHEER_RECEIVED
-    : RELATIONSHIP_NONE;
+  return receivedCheerId ? RELATIONSHIP_CHEER_RECEIVED : RELATIONSHIP_NONE;
 };
 
 export const getMemberProfile = async (context, viewer, memberId) => {
@@ -60,9 +55,13 @@ export const getMemberProfile = async (context, viewer, memberId) => {
   if (!row) {
     throw createNotFoundRefusal();
   }
+  const receivedCheerId = viewer.perks.seesCheerSenders
+    ? row.waitingCheerId
+    : null;
   return {
     ...presentCard(context, viewer, row),
-    relationship: getRelationship(viewer, row),
+    relationship: getRelationship(viewer, row, receivedCheerId),
+    receivedCheerId,
     conversationId: row.conversationId,
     canMessage: viewer.isVerified && row.conversationId !== null,
   };

@@ -34,6 +34,7 @@ const suggestionReply = describeObject({
 const profileReply = describeObject({
   ...cardReply.properties,
   relationship: STRING,
+  receivedCheerId: describeNullable(STRING),
   conversationId: describeNullable(STRING),
   canMessage: BOOLEAN,
 });

@@ -52,7 +52,11 @@ const DeckPlaceholder = ({ deck, onOpenSearchArea }) => {
     return <EmptyDeck onOpenSearchArea={onOpenSearchArea} />;
   }
   return deck.error ? (
-    <ErrorState error={deck.error} onRetry={deck.refresh} />
+    <ErrorState
+      error={deck.error}
+      onRetry={deck.refresh}
+      style={styles.error}
+    />
   ) : (
     <LoadingState />
   );
@@ -167,5 +171,6 @@ const styles = StyleSheet.create({
   layout: { flexGrow: 1, gap: spacing.md },
   shortLayout: { flexDirection: 'row' },
   cards: { flexGrow: 1, flexShrink: 1, zIndex: 1 },
+  error: { paddingVertical: 0 },
   buttonColumn: { flexDirection: 'column-reverse', gap: spacing.lg },
 });

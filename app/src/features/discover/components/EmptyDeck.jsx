@@ -1,5 +1,6 @@
 import { MAX_COUNTED_MEMBERS } from '@amikina/rules/discover';
 import { MAX_RADIUS_KM } from '@amikina/rules/perks';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -96,10 +97,17 @@ const Alternatives = ({ cities, widerRadiusKm, hasMembersWithoutFilters }) => {
 };
 
 export const EmptyDeck = ({ onOpenSearchArea }) => {
-  const { data, isLoading } = useAlternatives(
+  const { data, isLoading, refresh } = useAlternatives(
     useDeckStore(state => state.search),
   );
   const hasSpareRoom = !isLoading && !data?.cities.length;
+
+  // The deck reloads once her last swipe is stored, which can change the result.
+  const cards = useDeckStore(state => state.cards);
+  useEffect(() => {
+    refresh();
+  }, [cards, refresh]);
+
   return (
     <View style={styles.container}>
       <EmptyState

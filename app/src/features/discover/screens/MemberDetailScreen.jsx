@@ -78,6 +78,7 @@ const MemberDetail = ({ member, onCheered }) => {
   const isCheered = useCheerStore(state =>
     state.cheeredIds.includes(member.id),
   );
+  const dismissCheer = useCheerStore(state => state.dismissReceivedCheer);
   const skipCard = useDeckStore(state => state.skipCard);
   const [photoIndex, setPhotoIndex] = useState(null);
   const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_FRACTION;
@@ -95,6 +96,9 @@ const MemberDetail = ({ member, onCheered }) => {
   const handleSkip = () => {
     navigation.goBack();
     skipCard(member);
+    if (member.receivedCheerId) {
+      dismissCheer(member.receivedCheerId);
+    }
   };
 
   return (
