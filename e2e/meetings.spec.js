@@ -15,18 +15,6 @@ const openChat = async ({ page }, name) => {
   await getButton(page, name).click();
 };
 
-// A reload aborts pending IndexedDB writes, and a read is queued behind them.
-const restartAfterWrites = async phone => {
-  await phone.page.evaluate(() =>
-    Promise.all(
-      ['member', 'cache'].map(name =>
-        window.previewPhone.services.createStorage(name).getAllKeys(),
-      ),
-    ),
-  );
-  await phone.restart();
-};
-
 const downloadCalendarEvent = async phone => {
   await getButton(phone.page, 'Add to calendar').first().click();
   await expect.poll(phone.readSystemCalls).toHaveLength(1);
@@ -138,7 +126,7 @@ test('an agreed meeting is listed in Chats and can be shared while offline', asy
   await expect(meetingTile).toBeVisible();
 
   await phone.goOffline();
-  await restartAfterWrites(phone);
+  await phone.restart();
   await phone.page.getByRole('tab', { name: 'Chats' }).click();
   await meetingTile.click();
   await auditScreen(phone.page, 'meeting-detail');
@@ -165,7 +153,7 @@ test('a suggestion made offline survives a restart and is sent on reconnecting',
   await getButton(page, 'Send suggestion').click();
   await expect(page.getByText('Your suggestion')).toBeVisible();
 
-  await restartAfterWrites(phone);
+  await phone.restart();
   await openChat(phone, 'Sofia');
   await expect(page.getByText('Your suggestion')).toBeVisible();
   await phone.goOnline();

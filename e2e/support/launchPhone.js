@@ -93,7 +93,17 @@ export async function launchPhone(
     deviceId,
     page,
     setScreen,
-    restart: () => page.reload(),
+    async restart() {
+      // A reload aborts pending IndexedDB writes, and a read is queued behind them.
+      await page.evaluate(() =>
+        Promise.all(
+          ['member', 'cache'].map(name =>
+            window.previewPhone.services.createStorage(name).getAllKeys(),
+          ),
+        ),
+      );
+      await page.reload();
+    },
     async reinstall(nextMember) {
       await page.evaluate(
         value => window.previewPhone.device.getState().reinstallApp(value),

@@ -1,10 +1,18 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { palette, radii, spacing } from '../../constants/theme';
 import { ApiError } from '../../services/ApiError';
 import { useAction } from '../../utils/useAction';
 import { Button } from './Button';
 import { IconDisc } from './IconButtons';
 import { Text } from './Text';
+
+// In a shorter window the full-size icon would push the action out of view.
+const MIN_SPACIOUS_WINDOW_HEIGHT = 700;
 
 export const LoadingState = ({ style }) => (
   <View style={[styles.state, style]}>
@@ -26,34 +34,45 @@ export const EmptyState = ({
   isInline,
   style,
   children,
-}) => (
-  <View style={[styles.state, isInline && styles.inline, style]}>
-    {icon && (
-      <IconDisc
-        icon={icon}
-        tone="blush"
-        size={isInline ? 48 : 88}
-        style={!isInline && styles.icon}
-      />
-    )}
-    <Text
-      variant={isInline ? 'body' : 'subheading'}
-      weight="bold"
-      align="center"
+}) => {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = isInline || height < MIN_SPACIOUS_WINDOW_HEIGHT * fontScale;
+  return (
+    <View
+      style={[
+        styles.state,
+        isCompact && styles.compact,
+        isInline && styles.inline,
+        style,
+      ]}
     >
-      {title}
-    </Text>
-    {Boolean(hint) && (
-      <Text variant="small" color="inkSoft" align="center">
-        {hint}
+      {icon && (
+        <IconDisc
+          icon={icon}
+          tone="blush"
+          size={isCompact ? 48 : 88}
+          style={!isCompact && styles.icon}
+        />
+      )}
+      <Text
+        variant={isInline ? 'body' : 'subheading'}
+        weight="bold"
+        align="center"
+      >
+        {title}
       </Text>
-    )}
-    {action && (
-      <Button isCompact tone="secondary" style={styles.action} {...action} />
-    )}
-    {children}
-  </View>
-);
+      {Boolean(hint) && (
+        <Text variant="small" color="inkSoft" align="center">
+          {hint}
+        </Text>
+      )}
+      {action && (
+        <Button isCompact tone="secondary" style={styles.action} {...action} />
+      )}
+      {children}
+    </View>
+  );
+};
 
 export const ErrorState = ({ error, onRetry, ...stateProps }) => {
   const retry = useAction(onRetry);
@@ -61,7 +80,7 @@ export const ErrorState = ({ error, onRetry, ...stateProps }) => {
   return (
     <EmptyState
       icon={error?.isOutage ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={isFinal ? 'This isn’t available' : 'That didn’t load'}
+      title={isFinal ? 'We can’t show this' : 'That didn’t load'}
       hint={error instanceof ApiError ? error.message : undefined}
       action={
         onRetry &&
@@ -97,6 +116,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.huge,
   },
+  compact: { paddingVertical: spacing.sm },
   inline: {
     flexGrow: 0,
     paddingVertical: spacing.xl,

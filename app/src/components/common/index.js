@@ -7,6 +7,7 @@ export { Card, GroupedCard } from './Cards';
 export { Chip, ChipGroup } from './Chip';
 export { CityField, CitySearch, CitySheet } from './CitySearch';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DateTile } from './DateTile';
 export { DateTimeField, FormDateTimeField } from './DateTimeField';
 export { FieldError, FormError } from './FieldError';
 export { FullScreenLayer } from './FullScreenLayer';

@@ -4,6 +4,7 @@ import {
   Avatar,
   Badge,
   Card,
+  DateTile,
   Photo,
   Text,
   Touchable,
@@ -12,25 +13,8 @@ import { palette, radii, spacing } from '../../../constants/theme';
 import { useSession } from '../../../store/sessionContext';
 import { formatDayAndTime } from '../../../utils/dates';
 import { listEventBadges } from '../eventBadges';
-import {
-  formatAttendance,
-  formatLocalDay,
-  joinParts,
-  RECURRENCE_LABELS,
-} from '../eventText';
+import { formatAttendance, joinParts, RECURRENCE_LABELS } from '../eventText';
 import { seedEventDetail } from '../store/eventQueries';
-
-// Decorative and of fixed size: the line beside it holds the same day.
-const DayTile = ({ localStart }) => (
-  <View aria-hidden style={styles.dayTile}>
-    <Text variant="overline" color="accentStrong" allowFontScaling={false}>
-      {formatLocalDay(localStart, 'MMM')}
-    </Text>
-    <Text variant="heading" allowFontScaling={false}>
-      {formatLocalDay(localStart, 'd')}
-    </Text>
-  </View>
-);
 
 /** Opens the event. `isCompact` leaves out its photo. */
 export const EventCard = ({ event, isCompact, style }) => {
@@ -64,7 +48,7 @@ export const EventCard = ({ event, isCompact, style }) => {
           <Photo photo={event.photo} style={styles.photo} />
         )}
         <View style={styles.summary}>
-          <DayTile localStart={event.localStart} />
+          <DateTile localDateTime={event.localStart} style={styles.dateTile} />
           <View style={styles.fill}>
             <Text variant="small" weight="bold" color="accentStrong">
               {schedule}
@@ -108,14 +92,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   photo: { aspectRatio: 2.2, borderRadius: radii.tile },
   summary: { flexDirection: 'row', gap: spacing.md },
-  dayTile: {
-    width: 56,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tile,
-    backgroundColor: palette.blush,
-  },
+  dateTile: { alignSelf: 'center', backgroundColor: palette.blush },
   fill: { flex: 1 },
   footer: {
     flexDirection: 'row',

@@ -8,12 +8,11 @@ import { useNavigation } from '@react-navigation/native';
 import {
   Banner,
   BarHeader,
-  Button,
-  FormError,
   FormTextField,
   ResourceView,
   Screen,
   ScrollScreen,
+  SubmitButton,
   UnsavedChangesGuard,
 } from '../../../components/common';
 import { useIsOffline, useToast } from '../../../store/runtimeContext';
@@ -37,7 +36,7 @@ const EventForm = ({ event }) => {
   const showToast = useToast();
   const isOffline = useIsOffline();
 
-  const { control, formState, submit } = useEventForm(event, savedEvent => {
+  const { control, submit } = useEventForm(event, savedEvent => {
     showToast(event ? 'Event saved' : 'Event created');
     if (!navigation.isFocused()) {
       return;
@@ -53,15 +52,14 @@ const EventForm = ({ event }) => {
     <ScrollScreen
       header={<BarHeader title={event ? 'Edit event' : 'New event'} />}
       footer={
-        <>
-          <FormError control={control} summarizesFields />
-          <Button
-            label={event ? 'Save changes' : 'Publish event'}
-            isBusy={formState.isSubmitting}
-            isDisabled={isOffline}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          summarizesFields
+          label={event ? 'Save changes' : 'Publish event'}
+
+          isDisabled={isOffline}
+          onPress={submit}
+        />
       }
     >
       {event?.participantCount > 1 && (

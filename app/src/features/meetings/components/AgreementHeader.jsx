@@ -4,7 +4,7 @@ import { Avatar, Text } from '../../../components/common';
 import { gradients, palette, spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
 
-const AVATAR_SIZE = 36;
+const PORTRAIT_DIAMETER = 36;
 
 export const AgreementHeader = ({ peer }) => {
   const me = useMe();
@@ -22,13 +22,13 @@ export const AgreementHeader = ({ peer }) => {
         <Avatar
           photo={me.photos[0]}
           name={me.firstName}
-          size={AVATAR_SIZE}
+          size={PORTRAIT_DIAMETER}
           style={styles.avatar}
         />
         <Avatar
           photo={peer.photo}
           name={peer.firstName}
-          size={AVATAR_SIZE}
+          size={PORTRAIT_DIAMETER}
           style={[styles.avatar, styles.overlapping]}
         />
       </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/common';
+import { DateTile, Text } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useMe } from '../../../store/meStore';
 import {
@@ -8,7 +8,6 @@ import {
   getZoneLabel,
 } from '../meetingTimes';
 import { useCurrentTime } from '../store/useCurrentTime';
-import { DateTile } from './DateTile';
 
 /** The accessible name of a control that opens `meeting`. */
 export const useMeetingLabel = meeting => {

@@ -5,10 +5,9 @@ import {
 } from '@amikina/rules/mums';
 import {
   BarHeader,
-  Button,
-  FormError,
   FormTextField,
   ScrollScreen,
+  SubmitButton,
   Text,
   UnsavedChangesGuard,
 } from '../../../components/common';
@@ -23,7 +22,7 @@ export const NewMumThreadScreen = ({ navigation }) => {
   const isOffline = useIsOffline();
   const sendOnce = useIdempotentSend();
 
-  const { control, formState, submit } = useAppForm({
+  const { control, submit } = useAppForm({
     schema: newThreadSchema,
     defaultValues: { topic: '', text: '' },
     onSubmit: async fields => {
@@ -38,15 +37,13 @@ export const NewMumThreadScreen = ({ navigation }) => {
     <ScrollScreen
       header={<BarHeader title="New topic" />}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label="Post"
-            isBusy={formState.isSubmitting}
-            isDisabled={isOffline}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label="Post"
+
+          isDisabled={isOffline}
+          onPress={submit}
+        />
       }
     >
       <Text color="inkSoft">

@@ -13,7 +13,7 @@ import { AddressForm, useAddressForm } from '../components/AddressForm';
 const PHONE_MESSAGE = 'Enter your mobile number.';
 
 // The server validates the number: the numbering plans are too large to bundle.
-const phoneSchema = defineObject({
+const numberFormSchema = defineObject({
   country: defineString('Choose a country.'),
   phone: defineString(PHONE_MESSAGE).required(PHONE_MESSAGE),
 });
@@ -61,7 +61,7 @@ const CountryField = ({ control, countries }) => {
 
 export const PhoneNumberScreen = () => {
   const { smsCountries } = useMeta();
-  const form = useAddressForm(phoneSchema, {
+  const form = useAddressForm(numberFormSchema, {
     country: smsCountries[0]?.code,
     phone: '',
   });

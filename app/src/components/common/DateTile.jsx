@@ -1,14 +1,14 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/common';
-import { palette, radii } from '../../../constants/theme';
+import { palette, radii } from '../../constants/theme';
+import { Text } from './Text';
 
 /** Decorative: the text beside it states the date. */
-export const DateTile = ({ localDateTime }) => {
+export const DateTile = ({ localDateTime, style }) => {
   const date = parseISO(localDateTime);
   return (
-    <View aria-hidden style={styles.tile}>
+    <View aria-hidden style={[styles.tile, style]}>
       <Text
         variant="caption"
         weight="bold"
