@@ -104,3 +104,21 @@ test('cached members are read-only after an offline restart, until she is online
   await phone.goOnline();
   await expect(cheerBackButton).toBeEnabled();
 });
+
+test('with Premium the radius slider widens the stack', async ({
+  server: { context },
+  openPhone,
+}) => {
+  await createMember(context, { firstName: 'Ada', cityId: TOWN_IDS.augsburg });
+  const sofia = await createMember(context, { products: [PREMIUM] });
+  const { page } = await openPhone(sofia);
+  await page.getByRole('button', { name: 'Search area' }).click();
+  const slider = page.getByRole('slider', { name: 'Radius' });
+
+  await slider.click();
+  await expect(slider).toHaveAttribute('aria-valuetext', /^10[05] km$/);
+  await auditScreen(page, 'discover-search-area-premium');
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await expect(getTopCard(page, 'Ada')).toContainText('56 km away');
+});
