@@ -1,7 +1,7 @@
 import { CHEERS_UPDATED, FRIEND_NEW } from '@amikina/rules/cheers';
 import { MINUTE_MS } from '@amikina/rules/durations';
 import { DAILY_CAP } from '@amikina/rules/refusals';
-import { ME_UPDATED } from '@amikina/rules/socketEvents';
+import { ME_UPDATED, MEMBER_HIDDEN } from '@amikina/rules/socketEvents';
 import { act, screen } from '@testing-library/react-native';
 import { useStoredAllowance } from '../../src/features/cheers/store/cheerLists';
 import {
@@ -49,6 +49,24 @@ test('cheering back reveals a hidden sender', async () => {
   await pressControl('Cheer back');
 
   expect(screen.getByText(/^Mia wants to get to know/)).toBeOnTheScreen();
+});
+
+test('a new friend who is then hidden leaves the screen', async () => {
+  const phone = await renderCheers();
+  await pressControl('Cheer back');
+
+  await pushEvent(phone, MEMBER_HIDDEN, { memberId: mia.id });
+
+  expect(screen.queryByText(/^Mia wants to get to know/)).toBeNull();
+});
+
+test('a link to an unknown new friend opens the conversation', async () => {
+  const { session } = await renderApp(createTestPhone(), {
+    screen: 'NewFriend',
+    params: { conversationId: buildId() },
+  });
+
+  expect(session.getCurrentRoute().name).toBe('Conversation');
 });
 
 test('dismissing removes the cheer', async () => {

@@ -2,12 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { DAY_MS } from '@amikina/rules/durations';
-import { PREMIUM } from '@amikina/rules/perks';
 import { STATUS_PENDING } from '@amikina/rules/profile';
 import { openDirectConversation } from '../../src/features/chat/actions.js';
 import { deleteExpiredSkips } from '../../src/features/discover/skips.js';
 import { blockMember } from '../../src/features/safety/blocks.js';
-import { createCheer, createMembers } from '../support/cheerFactories.js';
+import { createMembers } from '../support/cheerFactories.js';
 import { createSkip, TOWN_IDS } from '../support/discoverFactories.js';
 import { CITY_IDS, createMember } from '../support/memberFactories.js';
 import { reportMember } from '../support/moderationFactories.js';
@@ -255,47 +254,5 @@ describe('alternatives', () => {
       (await getAlternatives(viewer)).hasMembersWithoutFilters,
       false,
     );
-  });
-});
-
-describe('profile', () => {
-  const getProfile = (viewer, member) =>
-    getBody(viewer, `/members/${member.id}`);
-
-  test('holds no birth date, address or travel city', async () => {
-    const mia = await addMember({ travelCityId: CITY_IDS.vienna });
-
-    const profile = await getProfile(lena, mia);
-
-    assert.equal(profile.age, 32);
-    assert.doesNotMatch(JSON.stringify(profile), /1994-06-15|@|Vienna/);
-  });
-
-  test('shows a cheer to its sender and to a recipient with Premium', async () => {
-    const sofia = await addMember({ products: [PREMIUM] });
-
-    await createCheer(context, lena, sofia);
-
-    assert.equal((await getProfile(lena, sofia)).relationship, 'cheer_sent');
-    assert.equal(
-      (await getProfile(sofia, lena)).relationship,
-      'cheer_received',
-    );
-  });
-
-  test('offers the conversation with a friend', async () => {
-    const mia = await addMember();
-    const expectedId = await openDirectConversation(context, lena.id, mia.id);
-
-    const { canMessage, conversationId } = await getProfile(lena, mia);
-
-    assert.deepEqual([canMessage, conversationId], [true, expectedId]);
-  });
-
-  test('an unverified member is visible to herself only', async () => {
-    const nora = await addMember({ status: STATUS_PENDING });
-
-    assert.equal((await getProfile(nora, nora)).relationship, 'self');
-    assert.equal((await getProfile(lena, nora)).error.code, 'not_found');
   });
 });

@@ -11,7 +11,7 @@ import { ReceivedCheers } from '../components/ReceivedCheers';
 import { SentCheers } from '../components/SentCheers';
 import { useCheerGate } from '../store/useCheerGate';
 
-const SECTIONS = [
+const SEGMENT_OPTIONS = [
   { value: 'received', label: 'Received' },
   { value: 'sent', label: 'Sent' },
 ];
@@ -24,7 +24,7 @@ export const CheersScreen = () => {
     <Screen header={<TabHeader title="Cheers" subtitle={allowanceText} />}>
       <View style={styles.controls}>
         <SegmentedControl
-          options={SECTIONS}
+          options={SEGMENT_OPTIONS}
           value={section}
           onChange={setSection}
         />

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Button, ScrollScreen, Text } from '../../../components/common';
@@ -17,6 +18,16 @@ export const NewFriendScreen = ({ navigation, route }) => {
     state => state.friendsByConversationId[conversationId],
   );
 
+  // There is no entry when a link opens this screen, or after a block or deletion.
+  useEffect(() => {
+    if (!friend) {
+      navigation.replace('Conversation', { conversationId });
+    }
+  }, [friend, navigation, conversationId]);
+
+  if (!friend) {
+    return null;
+  }
   return (
     <ScrollScreen
       contentStyle={styles.content}

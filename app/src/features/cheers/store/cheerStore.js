@@ -64,6 +64,15 @@ export const useCheerStore = defineStore(session => (set, get) => {
       session.navigate('NewFriend', { conversationId });
     },
 
+    purgeMember: memberId =>
+      set({
+        friendsByConversationId: Object.fromEntries(
+          Object.entries(get().friendsByConversationId).filter(
+            ([, friend]) => friend.id !== memberId,
+          ),
+        ),
+      }),
+
     /** Resolves to `{ error }`. A failure has already been shown to her. */
     sendCheer: async memberId => {
       get().markCheered(memberId);

@@ -73,6 +73,7 @@ export const startCheerSync = session => {
     socket.on(CHEERS_UPDATED, () => refreshCheerLists(session)),
     socket.on(CHEER_CREATED, handleCheerCreated),
     socket.on(FRIEND_NEW, friendship => announceNewFriend(session, friendship)),
+    session.onMemberHidden(cheerStore.getState().purgeMember),
     useMeStore.getStore(session).subscribe(handleMeChange),
     scheduleAllowanceReset(session, allowanceStore),
   ];

@@ -23,7 +23,7 @@ import { useDeckStore } from '../store/deckStore';
 import { useSuggestions } from '../store/discoverQueries';
 import { hasAgeRange } from '../store/search';
 
-const SECTIONS = [
+const SEGMENT_OPTIONS = [
   { value: 'deck', label: 'Nearby' },
   { value: 'suggestions', label: 'Suggestions' },
 ];
@@ -119,7 +119,7 @@ export const DeckScreen = ({ navigation }) => {
     >
       <View style={styles.controls}>
         <SegmentedControl
-          options={SECTIONS}
+          options={SEGMENT_OPTIONS}
           value={section}
           onChange={setSection}
           style={styles.sections}
