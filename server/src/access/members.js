@@ -34,7 +34,3 @@ export const isVisibleMember = (viewerId, alias = 'members') =>
     isActiveMember(alias),
     isUnblockedPair(viewerId, eb.ref(`${alias}.id`)),
   ]);
-
-/** The member may appear in stacks and suggestions. */
-export const isDiscoverableMember = (alias = 'members') =>
-  eb.and([isActiveMember(alias), eb.not(eb.ref(`${alias}.isHiddenByReports`))]);
