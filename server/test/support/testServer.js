@@ -18,6 +18,16 @@ import { leaseDatabase } from './testDatabase.js';
 import { TEST_SETTINGS } from './testSettings.js';
 import { connectTestSocket } from './testSocket.js';
 
+// graphile-worker does not await the statement that records a job's result.
+const waitForJobResults = async ({ pool }) => {
+  let lockedJobs;
+  do {
+    lockedJobs = await pool.query(
+      'select from graphile_worker.jobs where locked_at is not null',
+    );
+  } while (lockedJobs.rowCount > 0);
+};
+
 /**
  * Starts the real server on an empty database, with a test clock and recording
  * mail and SMS senders. `settings` adds environment variables; every other
@@ -91,7 +101,10 @@ export const startTestServer = async ({
     },
 
     /** Runs queued jobs until none is due. */
-    runJobs: () => runOnce(buildRunnerOptions(context, jobDefinitions)),
+    async runJobs() {
+      await runOnce(buildRunnerOptions(context, jobDefinitions));
+      await waitForJobResults(context);
+    },
 
     async close() {
       sockets.forEach(socket => socket.close());

@@ -13,7 +13,11 @@ export const MumPost = ({ post, onReport, style }) => {
 
   const byline = (
     <>
-      <Avatar photo={author.photo} name={author.id && author.firstName} size={36} />
+      <Avatar
+        photo={author.photo}
+        name={author.id && author.firstName}
+        size={36}
+      />
       <View style={styles.name}>
         <Text variant="small" weight="bold" numberOfLines={1}>
           {author.firstName}

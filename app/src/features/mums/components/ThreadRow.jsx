@@ -11,7 +11,10 @@ export const ThreadRow = ({ thread }) => {
   const { author } = thread;
   const topic = getTopic(thread);
   const replyCount = formatReplyCount(thread.replyCount);
-  const time = formatListTime(thread.lastPostedAt, session.services.clock.now());
+  const time = formatListTime(
+    thread.lastPostedAt,
+    session.services.clock.now(),
+  );
 
   const handlePress = () => {
     useMumThread.getStore(session, thread.id).getState().setData(thread);
@@ -24,7 +27,11 @@ export const ThreadRow = ({ thread }) => {
       onPress={handlePress}
       style={styles.row}
     >
-      <Avatar photo={author.photo} name={author.id && author.firstName} size={48} />
+      <Avatar
+        photo={author.photo}
+        name={author.id && author.firstName}
+        size={48}
+      />
       <View style={styles.content}>
         <Text weight="bold" numberOfLines={2}>
           {topic}
