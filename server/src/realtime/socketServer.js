@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 import { ACCESS_MEMBER, loadViewer } from '../access/viewer.js';
 import { createAccessTokenReader } from '../features/sign-in/accessTokens.js';
 import { dispatchEvent, toSocketRefusal } from './dispatchEvent.js';
+import { createHandshakePacer } from './handshakePacing.js';
 import { getMemberRoom, getSessionRoom } from './rooms.js';
 
 // A larger packet closes the connection, so this is far above any valid one.
@@ -17,15 +18,18 @@ export const createSocketServer = (app, { socketAdapter }) => {
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
     adapter: socketAdapter,
+    allowRequest: createHandshakePacer(app.server),
+  });
+  const upgradedConnections = new Set();
+  app.server.on('upgrade', (_request, connection) => {
+    upgradedConnections.add(connection);
+    connection.on('close', () => upgradedConnections.delete(connection));
   });
   // Closing the transports, unlike disconnect(), lets clients reconnect by themselves.
   app.addHook('preClose', async () => {
-    const connections = Object.values(io.engine.clients).map(
-      client => client.request.socket,
-    );
     io.engine.close();
     // A phone that lost its network never answers the closing handshake.
-    connections.forEach(connection => connection.destroySoon());
+    upgradedConnections.forEach(connection => connection.destroySoon());
     await io.of('/').adapter.close();
   });
   return io;

@@ -7,6 +7,7 @@ import {
 import { MAX_PHOTO_BYTES } from '@amikina/rules/photos';
 import { TOO_LARGE } from '@amikina/rules/refusals';
 import multipart from '@fastify/multipart';
+import sharp from 'sharp';
 import { ACCESS_APPLICANT, ACCESS_OPEN } from '../../access/viewer.js';
 import { describeObject } from '../../http/replySchemas.js';
 import { createUploadQueue } from '../../http/uploadQueue.js';
@@ -56,6 +57,8 @@ async function* readUploadChunks(request) {
 }
 
 export const photoRoutes = async (app, { context }) => {
+  // No upload is decoded twice, so the cache would only hold memory.
+  sharp.cache(false);
   const queueUpload = createUploadQueue();
   await app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
