@@ -156,7 +156,7 @@ test('Premium unlocks the radius until it is refunded', async ({
     await buyFromShop(page, 'Look further afield');
     await sheet.getByRole('slider', { name: 'Radius' }).click();
     await sheet.getByRole('button', { name: 'Apply' }).click();
-    await expect(page.getByText(/Munich · 10\d km/)).toBeVisible();
+    await expect(page.getByText(/Munich · 10\d\skm/)).toBeVisible();
     await expect(getAdBanner(page)).toHaveCount(0);
   });
 
