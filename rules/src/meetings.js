@@ -7,7 +7,7 @@ import {
   defineString,
   defineText,
 } from './fields.js';
-import { isLocalDateTime } from './localDateTime.js';
+import { isLocalDateTime, normalizeDateTime } from './localDateTime.js';
 
 export const MEETING_PROPOSED = 'proposed';
 export const MEETING_ACCEPTED = 'accepted';
@@ -34,7 +34,7 @@ const INVALID_TIME_MESSAGE =
 const UTC_SUFFIX_PATTERN = /(:[0-5]\d(\.\d{3})?)?Z$/;
 
 /** Wall-clock time in the proposer's search city, or an ISO 8601 instant in UTC. */
-const meetingTimeField = defineString(INVALID_TIME_MESSAGE)
+const meetingTimeField = defineString(INVALID_TIME_MESSAGE, normalizeDateTime)
   .required(MISSING_TIME_MESSAGE)
   .test({
     name: 'meetingTime',
