@@ -14,7 +14,7 @@ import {
   openChat,
   openInbox,
   sendText,
-} from './chatSteps.js';
+} from './support/chatSteps.js';
 import { waitForStableScreen } from './support/auditScreen.js';
 import { auditScreen, expect, test } from './support/fixtures.js';
 

@@ -1,4 +1,4 @@
-import { getBubble, sendText } from './chatSteps.js';
+import { getBubble, sendText } from './support/chatSteps.js';
 import { getTopCard, swipeTopCard } from './support/deck.js';
 import { auditScreen, expect, test } from './support/fixtures.js';
 import {

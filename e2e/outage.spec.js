@@ -4,7 +4,12 @@ import {
   createDirectChat,
   createMessage,
 } from '../server/test/support/chatFactories.js';
-import { getBubble, getStatus, openChat, sendText } from './chatSteps.js';
+import {
+  getBubble,
+  getStatus,
+  openChat,
+  sendText,
+} from './support/chatSteps.js';
 import { auditScreen, expect, test as base } from './support/fixtures.js';
 import { startTestStack } from './support/startTestStack.js';
 

@@ -1,7 +1,7 @@
 /** Renders the README's strip of screens from the demo community. */
 import path from 'node:path';
 import sharp from 'sharp';
-import { getBubbles, openInbox } from './chatSteps.js';
+import { getBubbles, openInbox } from './support/chatSteps.js';
 import { getTopCard } from './support/deck.js';
 import { runInDemo } from './support/runInDemo.js';
 import { openTab } from './support/shop.js';

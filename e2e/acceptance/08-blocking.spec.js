@@ -4,7 +4,7 @@ import {
   createMessage,
 } from '../../server/test/support/chatFactories.js';
 import { createMember } from '../../server/test/support/memberFactories.js';
-import { openChat, sendText } from '../chatSteps.js';
+import { openChat, sendText } from '../support/chatSteps.js';
 import { getTopCard } from '../support/deck.js';
 import { auditScreen, expect, test } from '../support/fixtures.js';
 import { pressButton } from '../support/signUp.js';

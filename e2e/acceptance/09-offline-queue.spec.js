@@ -1,5 +1,10 @@
 import { createDirectChat } from '../../server/test/support/chatFactories.js';
-import { getBubble, getStatus, openChat, sendText } from '../chatSteps.js';
+import {
+  getBubble,
+  getStatus,
+  openChat,
+  sendText,
+} from '../support/chatSteps.js';
 import { auditScreen, expect, test } from '../support/fixtures.js';
 
 const readStoredTexts = async ({ context }) => {

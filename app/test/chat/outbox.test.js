@@ -38,7 +38,7 @@ const restartApp = async () => {
   await startApp();
 };
 
-const enqueue = async (content, conversationId = conversation.id) => {
+const enqueueMessage = async (content, conversationId = conversation.id) => {
   app.outbox.enqueueMessage(conversationId, content);
   await advanceTime();
 };
@@ -58,7 +58,7 @@ beforeEach(async () => {
 afterEach(() => app.stop());
 
 test('a message stays queued until its ack', async () => {
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   expect(listEntries()).toMatchObject([{ state: 'queued' }]);
 
   await advanceTime(ACK_DELAY_MS);
@@ -71,7 +71,7 @@ test('a message is not sent before it is stored', async () => {
   jest
     .spyOn(app.session.storage, 'setItem')
     .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   expect(listSends()).toHaveLength(0);
 
   finishWrite();
@@ -85,14 +85,14 @@ test('a message is still sent when storing it fails', async () => {
   jest
     .spyOn(app.session.storage, 'setItem')
     .mockRejectedValueOnce(new Error('Disk full'));
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   await advanceTime(ACK_DELAY_MS);
   expect(listServerTexts()).toEqual(['Hello']);
 });
 
 test('a lost ack and a restart resend the same client id', async () => {
   state.sendFaults.push({ isAckLost: true });
-  await enqueue({ text: 'Once' });
+  await enqueueMessage({ text: 'Once' });
   await advanceTime(ACK_DELAY_MS);
 
   await restartApp();
@@ -106,9 +106,9 @@ test('a lost ack and a restart resend the same client id', async () => {
 test('a text, a photo and a suggestion queued offline keep their order across a restart', async () => {
   const meetSuggestion = { dateTime: '2027-03-13T10:00', place: 'Café' };
   phone.setOnline(false);
-  await enqueue({ localPhoto: buildLocalPhoto() });
-  await enqueue({ meetSuggestion });
-  await enqueue({ text: 'Last' });
+  await enqueueMessage({ localPhoto: buildLocalPhoto() });
+  await enqueueMessage({ meetSuggestion });
+  await enqueueMessage({ text: 'Last' });
   await restartApp();
 
   phone.setOnline(true);
@@ -123,9 +123,9 @@ test('a text, a photo and a suggestion queued offline keep their order across a 
 
 test('a slow upload does not delay another chat', async () => {
   phone.api.deferNext('POST /photos');
-  await enqueue({ localPhoto: buildLocalPhoto() });
-  await enqueue({ text: 'Behind the photo' });
-  await enqueue({ text: 'Elsewhere' }, addConversation(state).id);
+  await enqueueMessage({ localPhoto: buildLocalPhoto() });
+  await enqueueMessage({ text: 'Behind the photo' });
+  await enqueueMessage({ text: 'Elsewhere' }, addConversation(state).id);
 
   await advanceTime(ACK_DELAY_MS);
 
@@ -135,7 +135,7 @@ test('a slow upload does not delay another chat', async () => {
 test('the delay between retries doubles', async () => {
   const { initialRetryDelayMs } = OUTBOX_TIMING;
   state.sendFaults.push({ error: SERVER_ERROR }, { error: SERVER_ERROR });
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
 
   await advanceTime(ACK_DELAY_MS + initialRetryDelayMs);
   expect(listSends()).toHaveLength(2);
@@ -151,7 +151,7 @@ test.each([
   ['unauthorized', { error: UNAUTHORIZED }],
 ])('%s is retried', async (_name, fault) => {
   state.sendFaults.push(fault);
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   await advanceTime(MINUTE_MS);
   expect(listEntries()).toEqual([]);
 });
@@ -160,8 +160,8 @@ test.each([BLOCKED, UNVERIFIED, INVALID])(
   '$code fails a message at once and lets the next one go',
   async refusal => {
     state.sendFaults.push({ error: refusal });
-    await enqueue({ text: 'Refused' });
-    await enqueue({ text: 'Next' });
+    await enqueueMessage({ text: 'Refused' });
+    await enqueueMessage({ text: 'Next' });
 
     await advanceTime(2 * ACK_DELAY_MS);
 
@@ -173,7 +173,7 @@ test.each([BLOCKED, UNVERIFIED, INVALID])(
 
 test('a message fails after 24 hours', async () => {
   phone.setOnline(false);
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
 
   await advanceTime(DAY_MS - 1);
   expect(listEntries()).toMatchObject([{ state: 'queued' }]);
@@ -183,7 +183,7 @@ test('a message fails after 24 hours', async () => {
 
 test('a message that expired while the app was closed is not sent', async () => {
   phone.setOnline(false);
-  await enqueue({ text: 'Stale' });
+  await enqueueMessage({ text: 'Stale' });
   app.stop();
   jest.setSystemTime(Date.now() + DAY_MS);
   phone.setOnline(true);
@@ -197,7 +197,7 @@ test('a message that expired while the app was closed is not sent', async () => 
 test('a failed upload is retried, and the file is deleted once sent', async () => {
   const localPhoto = buildLocalPhoto();
   phone.api.refuseNext('POST /photos', RATE_LIMITED);
-  await enqueue({ localPhoto });
+  await enqueueMessage({ localPhoto });
   expect(phone.services.photoFiles.deletePhoto).not.toHaveBeenCalled();
 
   await advanceTime(MINUTE_MS);
@@ -210,7 +210,7 @@ test('a failed upload is retried, and the file is deleted once sent', async () =
 
 test('a refused upload fails the message with its reason', async () => {
   phone.api.refuseNext('POST /photos', TOO_LARGE);
-  await enqueue({ localPhoto: buildLocalPhoto() });
+  await enqueueMessage({ localPhoto: buildLocalPhoto() });
   expect(listEntries()).toMatchObject([
     { state: 'failed', failureReason: TOO_LARGE.message },
   ]);
@@ -218,7 +218,7 @@ test('a refused upload fails the message with its reason', async () => {
 
 test('a queued message is sent with a fresh token after the old one expired', async () => {
   phone.setOnline(false);
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   phone.api.expireAccessToken();
 
   phone.setOnline(true);
@@ -231,7 +231,7 @@ test('a queued message is sent with a fresh token after the old one expired', as
 test('nothing queued is sent after another member signs in', async () => {
   const { tokenVault } = phone.services;
   phone.setOnline(false);
-  await enqueue({ text: 'Private' });
+  await enqueueMessage({ text: 'Private' });
   app.stop();
   await tokenVault.writeTokens({
     ...(await tokenVault.readTokens()),
@@ -246,7 +246,7 @@ test('nothing queued is sent after another member signs in', async () => {
 });
 
 test('sign-out is told how many messages are unsent', async () => {
-  await enqueue({ text: 'Hello' });
+  await enqueueMessage({ text: 'Hello' });
   expect(chatFeature.countUnsentMessages(app.session)).toBe(1);
 });
 

@@ -2,7 +2,7 @@ import {
   flushPromises,
   nativeCrashlytics,
   nativeFirebaseApp,
-  relaunch,
+  relaunchApp,
 } from './nativeSide';
 import firebaseSettings from '../../firebase.json';
 
@@ -10,7 +10,7 @@ const DEFAULT_APP = { appConfig: { name: '[DEFAULT]' }, options: {} };
 const PRIVATE_TEXT = 'Unexpected token in\nlena@example.com:1:2';
 
 const launchReporter = ({ apps = [DEFAULT_APP], hasConsent = false } = {}) => {
-  relaunch('ios');
+  relaunchApp('ios');
   nativeFirebaseApp.getConstants.mockReturnValue({
     NATIVE_FIREBASE_APPS: apps,
   });

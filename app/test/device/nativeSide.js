@@ -75,7 +75,7 @@ Object.assign(globalThis.expo.modules, {
  * Empties the module registry, as a new launch does, and returns React Native
  * for `platform`. For libraries that keep state or read Platform.OS on import.
  */
-export const relaunch = platform => {
+export const relaunchApp = platform => {
   jest.resetModules();
   const reactNative = require('react-native');
   reactNative.Platform.OS = platform;

@@ -1,4 +1,4 @@
-import { flushPromises, nativeNetInfo, relaunch } from './nativeSide';
+import { flushPromises, nativeNetInfo, relaunchApp } from './nativeSide';
 
 const SERVER_URL = 'https://amikina.example';
 const CONNECTED = { type: 'wifi', isConnected: true };
@@ -25,7 +25,7 @@ describe('network', () => {
   };
 
   beforeEach(() => {
-    reactNative = relaunch('ios');
+    reactNative = relaunchApp('ios');
     listener = jest.fn();
     globalThis.fetch = jest.fn(async () => ({ status: 204 }));
   });

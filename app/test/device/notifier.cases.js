@@ -1,4 +1,4 @@
-import { flushPromises, nativeNotifee, relaunch } from './nativeSide';
+import { flushPromises, nativeNotifee, relaunchApp } from './nativeSide';
 
 const LINK = { screen: 'Conversation', params: { conversationId: '12' } };
 const CONTENT = { id: 'meeting-1', title: 'Coffee', body: 'Soon', link: LINK };
@@ -8,7 +8,7 @@ const FOREGROUND_EVENT_NAME = 'app.notifee.notification-event';
 const BACKGROUND_EVENT_NAME = 'app.notifee.notification-event-background';
 
 const launchNotifier = platform => {
-  const { DeviceEventEmitter } = relaunch(platform);
+  const { DeviceEventEmitter } = relaunchApp(platform);
   const { createNotifier } = require('../../src/device/notifier');
   return { notifier: createNotifier(), nativeEvents: DeviceEventEmitter };
 };

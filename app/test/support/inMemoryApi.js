@@ -46,7 +46,7 @@ export const createInMemoryApi = ({ state, push, isOnline }) => {
     return index === -1 ? ROUTES[route] : overrides.splice(index, 1)[0].handler;
   };
 
-  const respond = async request => {
+  const handleRequest = async request => {
     try {
       if (request.accessToken && request.accessToken !== state.accessToken) {
         throw new Refusal(UNAUTHORIZED);
@@ -71,7 +71,7 @@ export const createInMemoryApi = ({ state, push, isOnline }) => {
     }
     const request = parseRequest(config);
     requests.push(request);
-    const response = { ...(await respond(request)), headers: {}, config };
+    const response = { ...(await handleRequest(request)), headers: {}, config };
     if (response.status === 0) {
       throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
     }

@@ -41,4 +41,4 @@ export const isListedEvent = viewerId =>
   ]);
 
 /** An event's place text and participants are withheld until she is verified. */
-export const canSeeWhereabouts = viewer => viewer.isVerified;
+export const canSeePlaceAndParticipants = viewer => viewer.isVerified;

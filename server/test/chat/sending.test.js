@@ -27,21 +27,22 @@ before(async () => {
 });
 after(() => server.close());
 
-/** A direct chat in which `send(fields)` sends as Lena. */
+/** A direct chat in which `sendFields(fields)` sends as Lena. */
 const openChat = async () => {
   const chat = await createDirectChat(server.context);
   const socket = await server.connectSocket(chat.lena);
   const { conversationId } = chat;
-  const send = fields => sendOverSocket(socket, { conversationId, ...fields });
-  return { ...chat, socket, send };
+  const sendFields = fields =>
+    sendOverSocket(socket, { conversationId, ...fields });
+  return { ...chat, socket, sendFields };
 };
 
 test('a message is acknowledged and reaches the peer and her own second phone', async () => {
-  const { lena, sofia, socket, send } = await openChat();
+  const { lena, sofia, socket, sendFields } = await openChat();
   const peerSocket = await server.connectSocket(sofia);
   const secondPhone = await server.connectSocket(lena);
 
-  const ack = await send({ text: 'Hello' });
+  const ack = await sendFields({ text: 'Hello' });
 
   assert.equal(ack.message.text, 'Hello');
   assert.deepEqual(await collectEvents(socket, MESSAGE_ACK), [ack]);
@@ -52,8 +53,8 @@ test('a message is acknowledged and reaches the peer and her own second phone', 
 });
 
 test('the history holds the same message as the ack', async () => {
-  const { sofia, conversationId, send } = await openChat();
-  const { message } = await send({ text: 'Hello' });
+  const { sofia, conversationId, sendFields } = await openChat();
+  const { message } = await sendFields({ text: 'Hello' });
 
   const page = await readMessages(server, sofia, conversationId);
 
@@ -61,10 +62,12 @@ test('the history holds the same message as the ack', async () => {
 });
 
 test('concurrent messages get consecutive numbers', async () => {
-  const { send } = await openChat();
+  const { sendFields } = await openChat();
   const expectedSeqs = Array.from({ length: 20 }, (_value, index) => index + 1);
 
-  const acks = await Promise.all(expectedSeqs.map(() => send({ text: 'Hi' })));
+  const acks = await Promise.all(
+    expectedSeqs.map(() => sendFields({ text: 'Hi' })),
+  );
 
   const seqs = acks.map(ack => ack.message.seq);
   assert.deepEqual(
@@ -74,13 +77,13 @@ test('concurrent messages get consecutive numbers', async () => {
 });
 
 test('a resend after a lost ack gives one row, one delivery and one notification', async () => {
-  const { sofia, conversationId, send } = await openChat();
+  const { sofia, conversationId, sendFields } = await openChat();
   await createPushToken(server.context, sofia);
   const peerSocket = await server.connectSocket(sofia);
   const fields = { clientId: randomUUID(), text: 'Once' };
 
-  const firstAck = await send(fields);
-  const secondAck = await send(fields);
+  const firstAck = await sendFields(fields);
+  const secondAck = await sendFields(fields);
 
   assert.deepEqual(secondAck, firstAck);
   assert.deepEqual(await readTexts(server, sofia, conversationId), ['Once']);
@@ -90,17 +93,17 @@ test('a resend after a lost ack gives one row, one delivery and one notification
 
 for (const hasPhoto of [false, true]) {
   test(`concurrent resends of a ${hasPhoto ? 'photo' : 'text'} use one number`, async () => {
-    const { lena, send } = await openChat();
+    const { lena, sendFields } = await openChat();
     const photo = hasPhoto ? await createPhoto(server.context, lena) : null;
     const fields = { clientId: randomUUID(), text: 'Once', photoId: photo?.id };
 
-    const acks = await Promise.all([1, 2, 3, 4].map(() => send(fields)));
+    const acks = await Promise.all([1, 2, 3, 4].map(() => sendFields(fields)));
 
     assert.deepEqual(
       acks.map(ack => ack.message.seq),
       [1, 1, 1, 1],
     );
-    assert.equal((await send({ text: 'Next' })).message.seq, 2);
+    assert.equal((await sendFields({ text: 'Next' })).message.seq, 2);
   });
 }
 
@@ -108,9 +111,9 @@ test('another member’s client id does not return her message', async () => {
   const firstChat = await openChat();
   const secondChat = await openChat();
   const clientId = randomUUID();
-  await firstChat.send({ clientId, text: 'Private' });
+  await firstChat.sendFields({ clientId, text: 'Private' });
 
-  const ack = await secondChat.send({ clientId, text: 'Mine' });
+  const ack = await secondChat.sendFields({ clientId, text: 'Mine' });
 
   assert.equal(ack.message.text, 'Mine');
 });
@@ -122,8 +125,8 @@ for (const [name, text, expectedText] of [
   ['2000 emoji', '🌸'.repeat(2000), '🌸'.repeat(2000)],
 ]) {
   test(`text with ${name} is stored as text`, async () => {
-    const { sofia, conversationId, send } = await openChat();
-    await send({ text });
+    const { sofia, conversationId, sendFields } = await openChat();
+    await sendFields({ text });
     assert.deepEqual(await readTexts(server, sofia, conversationId), [
       expectedText,
     ]);
@@ -138,30 +141,30 @@ for (const [name, fields, field] of [
   ['a malformed client id', { text: 'Hi', clientId: 'abc' }, 'clientId'],
 ]) {
   test(`a message with ${name} is refused at its field`, async () => {
-    const { send } = await openChat();
-    const { error } = await send(fields);
+    const { sendFields } = await openChat();
+    const { error } = await sendFields(fields);
     assert.equal(error.code, 'invalid');
     assert.deepEqual(Object.keys(error.fields), [field]);
   });
 }
 
 test('malformed packets are refused and the socket keeps working', async () => {
-  const { socket, send } = await openChat();
+  const { socket, sendFields } = await openChat();
   for (const payload of [null, 7, 'text', [], Buffer.from('binary')]) {
     const ack = await socket.emitWithAck(MESSAGE_SEND, payload);
     assert.equal(ack.error.code, 'invalid');
   }
-  assert.equal((await send({ text: 'Hi' })).message.seq, 1);
+  assert.equal((await sendFields({ text: 'Hi' })).message.seq, 1);
 });
 
 test('a flood is refused without limiting the peer', async () => {
-  const { lena, sofia, conversationId, send } = await openChat();
+  const { lena, sofia, conversationId, sendFields } = await openChat();
   const peerSocket = await server.connectSocket(sofia);
   for (let count = 0; count < MESSAGE_RATE_LIMIT.maxCount; count++) {
     await server.context.rateLimiter.enforceLimit(MESSAGE_RATE_LIMIT, lena.id);
   }
 
-  const floodAck = await send({ text: 'One more' });
+  const floodAck = await sendFields({ text: 'One more' });
   const peerAck = await sendOverSocket(peerSocket, {
     conversationId,
     text: 'Hi',
@@ -176,30 +179,30 @@ for (const [status, code] of [
   ['suspended', 'suspended'],
 ]) {
   test(`an open socket is refused as ${code} once her status changes`, async () => {
-    const { lena, send } = await openChat();
+    const { lena, sendFields } = await openChat();
     await updateMember(server.context, lena.id, { status });
-    assert.equal((await send({ text: 'Hi' })).error.code, code);
+    assert.equal((await sendFields({ text: 'Hi' })).error.code, code);
   });
 }
 
 test('an open socket is refused once its sign-in has ended', async () => {
-  const { lena, send } = await openChat();
+  const { lena, sendFields } = await openChat();
   await server.context.db
     .deleteFrom('sessions')
     .where('id', '=', lena.sessionId)
     .execute();
-  assert.equal((await send({ text: 'Hi' })).error.code, 'unauthorized');
+  assert.equal((await sendFields({ text: 'Hi' })).error.code, 'unauthorized');
 });
 
 test('a stranger cannot write in a chat', async () => {
   const { conversationId } = await createDirectChat(server.context);
-  const { send } = await openChat();
-  const ack = await send({ conversationId, text: 'Hi' });
+  const { sendFields } = await openChat();
+  const ack = await sendFields({ conversationId, text: 'Hi' });
   assert.equal(ack.error.code, 'not_found');
 });
 
 test('a chat photo is served upright and without metadata', async () => {
-  const { lena, send } = await openChat();
+  const { lena, sendFields } = await openChat();
   const upload = await createImage({ width: 80, height: 60 })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } })
@@ -207,7 +210,7 @@ test('a chat photo is served upright and without metadata', async () => {
     .toBuffer();
   const photo = await storePhoto(server.context, lena.id, upload);
 
-  const { message } = await send({ photoId: photo.id });
+  const { message } = await sendFields({ photoId: photo.id });
 
   const response = await server.sendRequest(null, 'GET', message.imageUrl);
   const { width, height, exif } = await sharp(response.body).metadata();
@@ -215,16 +218,16 @@ test('a chat photo is served upright and without metadata', async () => {
 });
 
 test('another member’s upload cannot be sent', async () => {
-  const { sofia, send } = await openChat();
+  const { sofia, sendFields } = await openChat();
   const photo = await createPhoto(server.context, sofia);
-  const { error } = await send({ photoId: photo.id });
+  const { error } = await sendFields({ photoId: photo.id });
   assert.deepEqual(Object.keys(error.fields), ['photoId']);
 });
 
 test('a notification names the sender and holds no message text', async () => {
-  const { sofia, send } = await openChat();
+  const { sofia, sendFields } = await openChat();
   await createPushToken(server.context, sofia);
-  await send({ text: 'Private' });
+  await sendFields({ text: 'Private' });
 
   const [{ title, body }] = await collectPushes(server.context, sofia);
 

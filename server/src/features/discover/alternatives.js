@@ -26,7 +26,7 @@ const fetchNearestCities = definePreparedQuery(
       .selectAll()
       .where('distanceKm', '>', param('innerKm', 'integer'))
       .orderBy('distanceKm');
-    const tally = db
+    const candidateCount = db
       .selectFrom(
         selectCityCandidates(param, 'city.id')
           .limit(sql.lit(MAX_COUNTED_MEMBERS))
@@ -35,7 +35,7 @@ const fetchNearestCities = definePreparedQuery(
       .select(db.fn.countAll().as('memberCount'));
     return withExcludedMembers(db, param)
       .selectFrom(citiesByDistance.as('city'))
-      .crossJoinLateral(tally.as('tally'))
+      .crossJoinLateral(candidateCount.as('candidateCount'))
       .select([selectCity('city.id').as('city'), 'distanceKm', 'memberCount'])
       .where('memberCount', '>', sql.lit(0))
       .orderBy('distanceKm')

@@ -5,7 +5,10 @@ import {
   EVENT_STATUS_OPEN,
   EVENT_STATUS_PAST,
 } from '@amikina/rules/events';
-import { canSeeWhereabouts, selectEventRole } from '../../access/events.js';
+import {
+  canSeePlaceAndParticipants,
+  selectEventRole,
+} from '../../access/events.js';
 import {
   describeArray,
   describeNullable,
@@ -104,7 +107,7 @@ export const presentEvent = (context, viewer, row) => {
     category: row.category,
     cityId: row.city.id,
     city: row.city,
-    place: canSeeWhereabouts(viewer) ? row.place : null,
+    place: canSeePlaceAndParticipants(viewer) ? row.place : null,
     startAt: row.startAt,
     localStart: row.localStart,
     firstLocalStart: row.firstLocalStart,
@@ -124,7 +127,7 @@ export const presentEvent = (context, viewer, row) => {
 
 export const presentEventDetail = (context, viewer, row) => ({
   ...presentEvent(context, viewer, row),
-  participants: canSeeWhereabouts(viewer)
+  participants: canSeePlaceAndParticipants(viewer)
     ? row.participants.map(({ member }) =>
         presentMemberSummary(context, member),
       )

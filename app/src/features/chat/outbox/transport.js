@@ -23,18 +23,18 @@ export const isRetryableError = error =>
  */
 export const waitWhileConnected = (socket, timeoutMs, subscribe) =>
   new Promise(resolve => {
-    const finish = value => {
+    const settlePromise = value => {
       clearTimeout(timer);
       unsubscribers.forEach(unsubscribe => unsubscribe?.());
       resolve(value);
     };
-    const timer = setTimeout(() => finish(), timeoutMs);
+    const timer = setTimeout(() => settlePromise(), timeoutMs);
     const unsubscribers = [
-      socket.onDisconnect(() => finish()),
-      subscribe?.(finish),
+      socket.onDisconnect(() => settlePromise()),
+      subscribe?.(settlePromise),
     ];
     if (!socket.isConnected()) {
-      finish();
+      settlePromise();
     }
   });
 

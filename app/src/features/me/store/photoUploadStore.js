@@ -14,7 +14,7 @@ export const usePhotoUploadStore = defineStore(session => (set, get) => {
       uploads: { ...state.uploads, [photo.uri]: { status, progress } },
     }));
 
-  const upload = async photo => {
+  const uploadOnce = async photo => {
     setUpload(photo, 'uploading');
     try {
       const { id } = await uploadPhoto(session, photo, {
@@ -31,7 +31,7 @@ export const usePhotoUploadStore = defineStore(session => (set, get) => {
 
   const resolvePhotoId = photo => {
     if (!photo.id && !photoIdPromises.has(photo.uri)) {
-      photoIdPromises.set(photo.uri, upload(photo));
+      photoIdPromises.set(photo.uri, uploadOnce(photo));
     }
     return photo.id ?? photoIdPromises.get(photo.uri);
   };
