@@ -57,8 +57,9 @@ async function* readUploadChunks(request) {
 }
 
 export const photoRoutes = async (app, { context }) => {
-  // No upload is decoded twice, so the cache would only hold memory.
+  // Both bound memory: no upload is decoded twice, and each thread has its own buffers.
   sharp.cache(false);
+  sharp.concurrency(1);
   const queueUpload = createUploadQueue();
   await app.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
