@@ -4,8 +4,6 @@ import fastq from 'fastq';
 const BATCH_SIZE = 10;
 const MAX_WAIT_TURNS = 500;
 
-const ignoreError = () => {};
-
 /**
  * Returns Socket.IO's `allowRequest`. Node accepts one connection per turn of
  * the event loop, so when all phones reconnect at once, their handshakes would
@@ -28,11 +26,8 @@ export const createHandshakePacer = httpServer => {
   };
   const queue = fastq.promise(waitForEmptyBacklog, BATCH_SIZE);
 
-  return async ({ socket }, callback) => {
-    // A waiting upgrade has no error listener, so a reset would end the process.
-    socket.on('error', ignoreError);
+  return async (_request, callback) => {
     await queue.push();
-    socket.off('error', ignoreError);
     callback(null, true);
   };
 };
