@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import {
   AccessibilityInfo,
   ScrollView,
@@ -74,6 +74,8 @@ export const Deck = ({ onOpenSearchArea }) => {
 
   const { cards, arrival, departure } = deck;
   const [topCard, nextCard] = cards;
+  // After a swipe, the card behind mounts in a later render than the new top card.
+  const isAdvancing = useDeferredValue(nextCard) === topCard;
   const isShort = height < SHORT_WINDOW_HEIGHT;
   const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
   const allowedDirections = [
@@ -111,7 +113,7 @@ export const Deck = ({ onOpenSearchArea }) => {
           {!topCard && (
             <DeckPlaceholder deck={deck} onOpenSearchArea={onOpenSearchArea} />
           )}
-          {[nextCard, topCard, departure?.member]
+          {[!isAdvancing && nextCard, topCard, departure?.member]
             .filter(Boolean)
             .map(member => (
               <DraggableCard
