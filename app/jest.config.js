@@ -19,6 +19,7 @@ module.exports = {
     '<rootDir>/test/support/nativeModules.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.js'],
+  maxWorkers: '100%',
   testTimeout: 60_000,
   transform: {
     '\\.[jt]sx?$': [

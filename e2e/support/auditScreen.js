@@ -3,6 +3,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+const MIN_TARGET_POINTS = 44;
+// A switch is left out, because its whole row toggles it.
+const CONTROL_SELECTOR =
+  '#root :is([role=button], [role=tab], [role=checkbox], [role=radio], [role=link]):not([aria-hidden=true] *)';
 const STABLE_FRAME_COUNT = 6;
 const MAX_FRAME_COUNT = 90;
 
@@ -56,9 +60,28 @@ export async function saveScreenshot(page, filePath) {
   return page.screenshot({ path: filePath });
 }
 
+const listSmallTargets = page =>
+  page
+    .locator(CONTROL_SELECTOR)
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            control =>
+              control.checkVisibility() &&
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`,
+          ),
+      MIN_TARGET_POINTS,
+    );
+
 /**
- * Fails on any serious or critical axe finding. With SCREENSHOT_DIR set, it
- * first saves the screen there as `name`.png.
+ * Fails on any serious or critical axe finding and, in the app, on a control
+ * that is too small. With SCREENSHOT_DIR set, it first
+ * saves the screen there as `name`.png.
  */
 export async function auditScreen(page, name) {
   await waitForStableScreen(page);
@@ -86,4 +109,7 @@ export async function auditScreen(page, name) {
       })),
     );
   expect(findings, 'serious or critical axe findings').toEqual([]);
+  if (page.url().includes('/phone.html')) {
+    expect(await listSmallTargets(page), 'small touch targets').toEqual([]);
+  }
 }

@@ -3,6 +3,23 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// This list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Each browser context would start a renderer for the address bar.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These contact other hosts.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // This ignores input just after a navigation.
+  'PaintHolding',
+];
+
 export const REGIONAL_OPTIONS = {
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
@@ -27,6 +44,7 @@ export const createLaunchOptions = () => ({
   args: [
     '--disable-background-networking',
     '--disable-component-update',
+    `--disable-features=${DISABLED_FEATURES}`,
     '--disable-gpu',
     '--disable-quic',
     '--disable-sync',

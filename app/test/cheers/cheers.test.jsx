@@ -132,3 +132,12 @@ test('the allowance is reloaded when its day ends', async () => {
   expect(store.getState().data).toEqual(nextAllowance);
   stop();
 });
+
+test('Sent lists the members she has cheered', async () => {
+  const phone = await renderCheers();
+  phone.api.state.sentCheers = [buildCheer(mia)];
+
+  await pressControl('Sent', 'tab');
+
+  expect(screen.getByText(mia.firstName)).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { INVALID } from '@amikina/rules/refusals';
+import { INVALID, SERVER_ERROR } from '@amikina/rules/refusals';
 import { ME_UPDATED } from '@amikina/rules/socketEvents';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { meFeature } from '../../src/features/me/feature';
@@ -185,5 +185,15 @@ describe('SuspensionScreen', () => {
     api.state.me.status = 'active';
     await advanceTime(STATUS_POLL_INTERVAL_MS);
     expect(screen.getByRole('tab', { name: 'Me' })).toBeOnTheScreen();
+  });
+});
+
+describe('AccountLoadingScreen', () => {
+  test('a failed first load can be retried', async () => {
+    const phone = createTestPhone();
+    phone.api.refuseNext('GET /me', SERVER_ERROR);
+    await renderApp(phone, { features: [meFeature] });
+    await pressControl('Try again');
+    expect(screen.getByText('Edit profile')).toBeOnTheScreen();
   });
 });
