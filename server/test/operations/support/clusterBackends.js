@@ -1,10 +1,12 @@
 /** Redis and SeaweedFS from PATH. Every listener is on a free loopback port. */
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import { createBucketPhotoStore } from '../../../src/adapters/bucketPhotoStore.js';
 import { spawnProcess } from './childProcess.js';
 import { waitUntil } from './waitUntil.js';
 
@@ -12,6 +14,7 @@ const LOOPBACK = '127.0.0.1';
 const BUCKET = 'photos';
 const ACCESS_KEY = 'test-access-key';
 const SECRET_KEY = 'test-secret-key';
+const READINESS_FILE_BYTES = 256 * 1024;
 const WEED_PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(role => [
   `-${role}.port`,
   `-${role}.port.grpc`,
@@ -97,25 +100,35 @@ export const startBucket = async () => {
     retries: 0,
   });
 
-  const waitForSuccess = (method, objectPath, body) =>
-    waitUntil(`SeaweedFS accepts ${method} ${objectPath}`, () => {
+  const settings = {
+    S3_BUCKET: BUCKET,
+    S3_ACCESS_KEY_ID: ACCESS_KEY,
+    S3_SECRET_ACCESS_KEY: SECRET_KEY,
+  };
+  const photoStore = createBucketPhotoStore({
+    ...settings,
+    S3_ENDPOINT: url,
+    S3_REGION: 'us-east-1',
+  });
+
+  const waitForSuccess = (description, sendRequest) =>
+    waitUntil(`SeaweedFS ${description}`, () => {
       weed.assertRunning();
-      return client.fetch(`${url}/${objectPath}`, { method, body }).then(
-        response => response.ok,
-        () => false,
-      );
+      return sendRequest().catch(() => false);
     });
-  await waitForSuccess('PUT', BUCKET);
-  await waitForSuccess('PUT', `${BUCKET}/ready`, 'ready');
-  await waitForSuccess('DELETE', `${BUCKET}/ready`);
+  await waitForSuccess(
+    'creates the bucket',
+    async () => (await client.fetch(`${url}/${BUCKET}`, { method: 'PUT' })).ok,
+  );
+  // SeaweedFS answers requests up to 15 seconds before it has a volume for file data.
+  await waitForSuccess('stores a file', () =>
+    photoStore.writeFile('ready', randomBytes(READINESS_FILE_BYTES)),
+  );
+  await waitForSuccess('deletes a file', () => photoStore.deleteFile('ready'));
 
   return {
     url,
-    settings: {
-      S3_BUCKET: BUCKET,
-      S3_ACCESS_KEY_ID: ACCESS_KEY,
-      S3_SECRET_ACCESS_KEY: SECRET_KEY,
-    },
+    settings,
 
     async countFiles(photoId) {
       const response = await client.fetch(`${url}/${BUCKET}?list-type=2`);
