@@ -1,5 +1,4 @@
 /** Redis and SeaweedFS from PATH. Every listener is on a free loopback port. */
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import net from 'node:net';
@@ -14,7 +13,7 @@ const LOOPBACK = '127.0.0.1';
 const BUCKET = 'photos';
 const ACCESS_KEY = 'test-access-key';
 const SECRET_KEY = 'test-secret-key';
-const READINESS_FILE_BYTES = 256 * 1024;
+const READINESS_WRITE_COUNT = 20;
 const WEED_PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(role => [
   `-${role}.port`,
   `-${role}.port.grpc`,
@@ -120,11 +119,14 @@ export const startBucket = async () => {
     'creates the bucket',
     async () => (await client.fetch(`${url}/${BUCKET}`, { method: 'PUT' })).ok,
   );
-  // SeaweedFS answers requests up to 15 seconds before it has a volume for file data.
-  await waitForSuccess('stores a file', () =>
-    photoStore.writeFile('ready', randomBytes(READINESS_FILE_BYTES)),
-  );
-  await waitForSuccess('deletes a file', () => photoStore.deleteFile('ready'));
+  // A new SeaweedFS can accept one write, then stall for 15 seconds while it adds volumes.
+  await waitForSuccess('accepts consecutive writes', async () => {
+    for (let index = 0; index < READINESS_WRITE_COUNT; index += 1) {
+      await photoStore.writeFile('ready', Buffer.from('ready'));
+      await photoStore.deleteFile('ready');
+    }
+    return true;
+  });
 
   return {
     url,
