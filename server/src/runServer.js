@@ -9,7 +9,7 @@ export const runServer = async createServices => {
   try {
     const services = createServices(readConfig(process.env));
     const server = await startServer(services);
-    // graphile-worker leaves a rejection unhandled when a job ends during a database outage.
+    // One failed background promise must not disconnect every member.
     process.on('unhandledRejection', err =>
       services.log.error({ err }, 'Unhandled rejection'),
     );

@@ -42,7 +42,7 @@ export const startServer = async (services, { extendApp } = {}) => {
   const app = await buildServer(services);
   await extendApp?.(app);
   const { context } = app;
-  const jobRunner = await startJobRunner(context, jobDefinitions);
+  const jobRunner = startJobRunner(context, jobDefinitions);
   const url = await app.listen({
     host: context.config.HOST,
     port: context.config.PORT,

@@ -18,16 +18,6 @@ import { leaseDatabase } from './testDatabase.js';
 import { TEST_SETTINGS } from './testSettings.js';
 import { connectTestSocket } from './testSocket.js';
 
-// graphile-worker does not await the statement that records a job's result.
-const waitForJobResults = async ({ pool }) => {
-  let lockedJobs;
-  do {
-    lockedJobs = await pool.query(
-      'select from graphile_worker.jobs where locked_at is not null',
-    );
-  } while (lockedJobs.rowCount > 0);
-};
-
 /**
  * Starts the real server on an empty database, with a test clock and recording
  * mail and SMS senders. `settings` adds environment variables; every other
@@ -101,10 +91,7 @@ export const startTestServer = async ({
     },
 
     /** Runs queued jobs until none is due. */
-    async runJobs() {
-      await runOnce(buildRunnerOptions(context, jobDefinitions));
-      await waitForJobResults(context);
-    },
+    runJobs: () => runOnce(buildRunnerOptions(context, jobDefinitions)),
 
     async close() {
       sockets.forEach(socket => socket.close());
