@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MESSAGE_UPDATED } from '@amikina/rules/chat';
-import { encodeCursor } from '../../src/database/pagination.js';
+import { encodeCursor } from '../../src/database/cursors.js';
 import { meetingExpiryJob } from '../../src/features/meetings/jobs.js';
 import {
   createAgreedMeeting,
@@ -250,7 +250,10 @@ test('a cursor continues after the meeting that it names', async () => {
     conversationId,
   });
   const [first, second] = await listMeetings(lena);
-  const cursor = encodeCursor([first.dateTime, first.id]);
+  const cursor = encodeCursor(context, 'agreed_meetings', [
+    first.dateTime,
+    first.id,
+  ]);
   const { body } = await server.sendRequest(
     lena,
     'GET',

@@ -1,11 +1,8 @@
 import { MAX_UNREAD_COUNT } from '@amikina/rules/chat';
 import { sql } from 'kysely';
 import { isListedConversation } from '../../access/conversations.js';
-import {
-  buildPage,
-  decodeCursor,
-  DEFAULT_PAGE_SIZE,
-} from '../../database/pagination.js';
+import { decodeCursor } from '../../database/cursors.js';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { createNotFoundRefusal } from '../../Refusal.js';
 import {
@@ -14,6 +11,7 @@ import {
 } from './conversationReplies.js';
 import { selectUnreadCount } from './messageQueries.js';
 
+const LIST_NAME = 'conversations';
 const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const selectListedConversations = (db, viewerId) =>
@@ -74,7 +72,7 @@ const countUnreadMessages = async (context, viewerId) => {
 /** One page of her chats, most recent first, with the `unreadCount` of all of them. */
 export const listConversations = async (context, viewer, cursor) => {
   const [beforeTime, beforeId] = cursor
-    ? decodeCursor(cursor, ['timestamptz', 'uuid'])
+    ? decodeCursor(context, LIST_NAME, cursor)
     : FIRST_PAGE_KEY;
   const [rows, unreadCount] = await Promise.all([
     fetchConversationPage(context, {
@@ -84,7 +82,8 @@ export const listConversations = async (context, viewer, cursor) => {
     }),
     countUnreadMessages(context, viewer.id),
   ]);
-  const page = buildPage(rows, {
+  const page = buildPage(context, rows, {
+    listName: LIST_NAME,
     getCursorValues: row => [row.lastMessageAt, row.id],
     presentRow: row => presentConversation(context, viewer, row),
   });

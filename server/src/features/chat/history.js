@@ -1,10 +1,13 @@
 import { MESSAGE_PAGE_SIZE } from '@amikina/rules/chat';
 import { sql } from 'kysely';
-import { buildPage, decodeCursor } from '../../database/pagination.js';
+import { decodeCursor } from '../../database/cursors.js';
+import { buildPage } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { getConversation } from './conversations.js';
 import { selectReadableMessages } from './messageQueries.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messageReplies.js';
+
+const LIST_NAME = 'messages';
 
 /** Defines a query for the messages that `narrowQuery(query, param)` keeps, newest first. */
 const defineMessageQuery = (name, narrowQuery) =>
@@ -66,15 +69,18 @@ export const listMessages = async (
   { cursor, afterSeq = 0 },
 ) => {
   const conversation = await getConversation(context, viewer, conversationId);
-  const [cursorSeq] = cursor ? decodeCursor(cursor, ['integer']) : [Infinity];
-  const beforeSeq = Math.min(Number(cursorSeq), conversation.lastSeq + 1);
+  const [cursorSeq] = cursor
+    ? decodeCursor(context, LIST_NAME, cursor)
+    : [Infinity];
+  const beforeSeq = Math.min(cursorSeq, conversation.lastSeq + 1);
   const values = { viewerId: viewer.id, conversationId, afterSeq, beforeSeq };
   const [rows, changedRows] = await Promise.all([
     fetchMessagePage(context, values),
     afterSeq > 0 ? fetchChangedMessages(context, values) : [],
   ]);
   const presentRow = row => presentMessage(context, row);
-  const page = buildPage(rows, {
+  const page = buildPage(context, rows, {
+    listName: LIST_NAME,
     pageSize: MESSAGE_PAGE_SIZE,
     getCursorValues: row => [row.seq],
     presentRow,

@@ -2,9 +2,9 @@ import { expressionBuilder, sql } from 'kysely';
 import { selectWaitingCheers } from '../../access/cheers.js';
 import { selectDirectConversationId } from '../../access/conversations.js';
 import { isVisibleMember } from '../../access/members.js';
+import { decodeCursor } from '../../database/cursors.js';
 import {
   buildPage,
-  decodeCursor,
   DEFAULT_PAGE_SIZE,
   fetchPage,
 } from '../../database/pagination.js';
@@ -15,6 +15,9 @@ import {
   presentRevealedCheer,
   presentSentCheer,
 } from './replies.js';
+
+const RECEIVED_LIST_NAME = 'received_cheers';
+const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const eb = expressionBuilder();
 
@@ -65,12 +68,10 @@ export const getSentCheer = async (context, viewerId, toUserId) => {
 };
 
 export const listSentCheers = (context, viewer, cursor) =>
-  fetchPage(selectSentCheers(context.db, viewer.id), {
+  fetchPage(context, selectSentCheers(context.db, viewer.id), {
     cursor,
-    keys: [
-      ['cheers.createdAt', 'timestamptz'],
-      ['cheers.id', 'uuid'],
-    ],
+    listName: 'sent_cheers',
+    keys: ['cheers.createdAt', 'cheers.id'],
     presentRow: row => presentSentCheer(context, row),
   });
 
@@ -82,31 +83,19 @@ const fetchWaitingCount = definePreparedQuery(
     ),
 );
 
-// The cursor holds only a cheer's id, because its exact time could identify the sender.
-const isAfterCheer = (viewerId, cheerId) =>
-  eb.or([
-    eb(cheerId, 'is', null),
-    eb(
-      eb.refTuple('cheers.createdAt', 'cheers.id'),
-      '<',
-      eb
-        .selectFrom('cheers as previous')
-        .select(['previous.createdAt', 'previous.id'])
-        .where('previous.id', '=', cheerId)
-        .where('previous.toUserId', '=', viewerId),
-    ),
-  ]);
-
 const defineWaitingCheersQuery = (name, columns) =>
-  definePreparedQuery(name, (db, param) => {
-    const viewerId = param('viewerId', 'uuid');
-    return selectWaitingCheers(viewerId, db)
+  definePreparedQuery(name, (db, param) =>
+    selectWaitingCheers(param('viewerId', 'uuid'), db)
       .select(columns)
-      .where(isAfterCheer(viewerId, param('previousId', 'uuid')))
+      .where(
+        eb.refTuple('cheers.createdAt', 'cheers.id'),
+        '<',
+        eb.tuple(param('beforeTime', 'timestamptz'), param('beforeId', 'uuid')),
+      )
       .orderBy('cheers.createdAt', 'desc')
       .orderBy('cheers.id', 'desc')
-      .limit(sql.lit(DEFAULT_PAGE_SIZE + 1));
-  });
+      .limit(sql.lit(DEFAULT_PAGE_SIZE + 1)),
+  );
 
 const fetchRevealedRows = defineWaitingCheersQuery(
   'cheers_revealed',
@@ -122,12 +111,13 @@ export const listReceivedCheers = async (context, viewer, cursor) => {
   const [fetchRows, presentCheer] = viewer.perks.seesCheerSenders
     ? [fetchRevealedRows, presentRevealedCheer]
     : [fetchBlurredRows, presentBlurredCheer];
-  const values = {
-    viewerId: viewer.id,
-    previousId: cursor ? decodeCursor(cursor, ['uuid'])[0] : null,
-  };
-  const page = buildPage(await fetchRows(context, values), {
-    getCursorValues: row => [row.cheerId],
+  const [beforeTime, beforeId] = cursor
+    ? decodeCursor(context, RECEIVED_LIST_NAME, cursor)
+    : FIRST_PAGE_KEY;
+  const values = { viewerId: viewer.id, beforeTime, beforeId };
+  const page = buildPage(context, await fetchRows(context, values), {
+    listName: RECEIVED_LIST_NAME,
+    getCursorValues: row => [row.createdAt, row.cheerId],
     presentRow: row => presentCheer(context, row),
   });
   if (!cursor && !page.nextCursor) {

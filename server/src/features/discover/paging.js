@@ -3,7 +3,8 @@
  * descending order to its SQL type.
  */
 import { expressionBuilder, sql } from 'kysely';
-import { buildPage, decodeCursor } from '../../database/pagination.js';
+import { decodeCursor } from '../../database/cursors.js';
+import { buildPage } from '../../database/pagination.js';
 import { selectCardColumns } from './cards.js';
 
 export const SEARCH_PAGE_SIZE = 20;
@@ -21,12 +22,13 @@ const eb = expressionBuilder();
 export const orderDescending = (query, columns) =>
   columns.reduce((ordered, column) => ordered.orderBy(column, 'desc'), query);
 
+const getListName = sortKeys => `cards_by_${Object.keys(sortKeys)}`;
+
 /** Returns the prepared-query values that `isAfterCursor` reads. */
-export const getCursorValues = (cursor, sortKeys) => {
-  const sqlTypes = Object.values(sortKeys);
+export const getCursorValues = (context, cursor, sortKeys) => {
   const values = cursor
-    ? decodeCursor(cursor, sqlTypes)
-    : sqlTypes.map(sqlType => MAX_VALUES_BY_SQL_TYPE[sqlType]);
+    ? decodeCursor(context, getListName(sortKeys), cursor)
+    : Object.values(sortKeys).map(sqlType => MAX_VALUES_BY_SQL_TYPE[sqlType]);
   return Object.fromEntries(
     Object.keys(sortKeys).map((column, index) => [column, values[index]]),
   );
@@ -62,8 +64,9 @@ export const selectPageCards = (db, { param, page, sortKeys }) => {
   );
 };
 
-export const buildCardPage = (rows, sortKeys, presentRow) =>
-  buildPage(rows, {
+export const buildCardPage = (context, rows, sortKeys, presentRow) =>
+  buildPage(context, rows, {
+    listName: getListName(sortKeys),
     pageSize: SEARCH_PAGE_SIZE,
     getCursorValues: row => Object.keys(sortKeys).map(column => row[column]),
     presentRow,

@@ -128,13 +128,13 @@ const recordActivity = definePreparedQuery('record_activity', (db, param) =>
 export const listStack = async (context, viewer, { cursor, mumsOnly }) => {
   const values = {
     ...getSearchValues(context, viewer, { mumsOnly }),
-    ...getCursorValues(cursor, SORT_KEYS),
+    ...getCursorValues(context, cursor, SORT_KEYS),
   };
   const [rows] = await Promise.all([
     fetchStackRows(context, values),
     recordActivity(context, values),
   ]);
-  return buildCardPage(rows, SORT_KEYS, row =>
+  return buildCardPage(context, rows, SORT_KEYS, row =>
     presentCard(context, viewer, row),
   );
 };

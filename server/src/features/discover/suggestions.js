@@ -104,9 +104,9 @@ export const listSuggestions = async (
       BigInt(`0b${toInterestMask(viewer.interests)}`),
     ),
     interestCount: viewer.interests.length,
-    ...getCursorValues(cursor, SORT_KEYS),
+    ...getCursorValues(context, cursor, SORT_KEYS),
   });
-  return buildCardPage(rows, SORT_KEYS, row =>
+  return buildCardPage(context, rows, SORT_KEYS, row =>
     presentSuggestion(context, viewer, row),
   );
 };

@@ -66,13 +66,11 @@ const selectEventsOf = ({ db }, viewer, memberId, roles) =>
 const fetchUpcomingPage = async (context, viewer, query, cursor) => {
   const cutoff = getPastCutoff(context.clock.now());
   await advanceSeries(context);
-  return fetchPage(query.where('events.startAt', '>', cutoff), {
+  return fetchPage(context, query.where('events.startAt', '>', cutoff), {
     cursor,
     direction: 'asc',
-    keys: [
-      ['events.startAt', 'timestamptz'],
-      ['events.id', 'uuid'],
-    ],
+    listName: 'member_events',
+    keys: ['events.startAt', 'events.id'],
     presentRow: row => presentEvent(context, viewer, row),
   });
 };

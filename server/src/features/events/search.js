@@ -4,11 +4,8 @@
  */
 import { sql } from 'kysely';
 import { isListedEvent } from '../../access/events.js';
-import {
-  buildPage,
-  decodeCursor,
-  DEFAULT_PAGE_SIZE,
-} from '../../database/pagination.js';
+import { decodeCursor } from '../../database/cursors.js';
+import { buildPage, DEFAULT_PAGE_SIZE } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { getCity } from '../cities/actions.js';
 import { selectCitiesInRange } from '../cities/distance.js';
@@ -107,8 +104,9 @@ const moveToDate = (row, date) =>
 export const searchEvents = async (context, viewer, filters) => {
   const { cityId, date, category, cursor } = filters;
   const cutoff = getPastCutoff(context.clock.now());
+  const listName = date ? 'events_on_date' : 'events_upcoming';
   const [afterKey, afterId] = cursor
-    ? decodeCursor(cursor, [getSortKey(Boolean(date)).sqlType, 'uuid'])
+    ? decodeCursor(context, listName, cursor)
     : [date ? -1 : cutoff, MAX_UUID];
   if (cityId) {
     await getCity(context, cityId);
@@ -125,7 +123,8 @@ export const searchEvents = async (context, viewer, filters) => {
     afterId,
     ...(date && { dayKeys: listDayKeys(date), endOfDate: `${date}T23:59` }),
   });
-  return buildPage(rows, {
+  return buildPage(context, rows, {
+    listName,
     getCursorValues: row => [row.sortKey, row.id],
     presentRow: row =>
       presentEvent(context, viewer, date ? moveToDate(row, date) : row),

@@ -4,7 +4,8 @@ import {
   isVisibleMeeting,
   selectMeetingPeerId,
 } from '../../access/meetings.js';
-import { buildPage, decodeCursor } from '../../database/pagination.js';
+import { decodeCursor } from '../../database/cursors.js';
+import { buildPage } from '../../database/pagination.js';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { getUtcOffsetMinutes } from '../../time/wallClock.js';
 import { getCity } from '../cities/actions.js';
@@ -14,6 +15,7 @@ import {
 } from '../members/replies.js';
 import { presentMeeting } from './replies.js';
 
+const LIST_NAME = 'agreed_meetings';
 const PAGE_SIZE = 50;
 const FIRST_PAGE_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
 
@@ -48,7 +50,7 @@ const fetchUpcomingRows = definePreparedQuery(
 export const listAgreedMeetings = async (context, viewer, cursor) => {
   const now = context.clock.now();
   const [afterTime, afterId] = cursor
-    ? decodeCursor(cursor, ['timestamptz', 'uuid'])
+    ? decodeCursor(context, LIST_NAME, cursor)
     : FIRST_PAGE_KEY;
   const [rows, { timezone }] = await Promise.all([
     fetchUpcomingRows(context, {
@@ -59,7 +61,8 @@ export const listAgreedMeetings = async (context, viewer, cursor) => {
     }),
     getCity(context, viewer.searchCityId),
   ]);
-  const page = buildPage(rows, {
+  const page = buildPage(context, rows, {
+    listName: LIST_NAME,
     pageSize: PAGE_SIZE,
     getCursorValues: row => [row.startAt, row.id],
     presentRow: row => ({

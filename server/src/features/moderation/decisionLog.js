@@ -25,6 +25,7 @@ export const selectStatusVersion = () =>
 
 export const listDecisions = (context, cursor) =>
   fetchPage(
+    context,
     context.db
       .selectFrom('moderationDecisions')
       .select([
@@ -37,7 +38,8 @@ export const listDecisions = (context, cursor) =>
       ]),
     {
       cursor,
-      keys: [['id', 'integer']],
+      listName: 'decisions',
+      keys: ['id'],
       presentRow: row => ({
         ...row,
         firstName: presentMemberSummary(context, row.member).firstName,

@@ -30,6 +30,7 @@ export const presentModeratedMember = (context, row) => ({
 /** Lists the members with `status`, oldest account first. */
 export const listMembersByStatus = (context, status, cursor) =>
   fetchPage(
+    context,
     selectModeratedMembers(context)
       .innerJoin('accounts', 'accounts.id', 'members.id')
       .select(({ fn }) =>
@@ -39,10 +40,8 @@ export const listMembersByStatus = (context, status, cursor) =>
     {
       cursor,
       direction: 'asc',
-      keys: [
-        ['members.createdAt', 'timestamptz'],
-        ['members.id', 'uuid'],
-      ],
+      listName: 'members_by_status',
+      keys: ['members.createdAt', 'members.id'],
       presentRow: row => presentModeratedMember(context, row),
     },
   );

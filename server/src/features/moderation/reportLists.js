@@ -73,6 +73,7 @@ const fetchOpenReports = ({ db }, memberIds) =>
 /** Lists open reports by member: hidden profiles first, then the longest waiting. */
 export const listReportGroups = async (context, cursor) => {
   const { items: groups, nextCursor } = await fetchPage(
+    context,
     context.db
       .selectFrom('reportQueue')
       .select(['memberId', 'isHidden', 'reportCount']),
@@ -80,12 +81,8 @@ export const listReportGroups = async (context, cursor) => {
       cursor,
       direction: 'asc',
       pageSize: GROUPS_PER_PAGE,
-      keys: [
-        [sql`not is_hidden`, 'boolean'],
-        ['firstReportedAt', 'timestamptz'],
-        ['memberId', 'uuid'],
-      ],
-      presentRow: row => row,
+      listName: 'report_groups',
+      keys: [sql`not is_hidden`, 'firstReportedAt', 'memberId'],
     },
   );
   const memberIds = groups.map(group => group.memberId);

@@ -1,9 +1,10 @@
 import { STATUS_DELETED } from '@amikina/rules/profile';
 import { fetchPage } from '../../database/pagination.js';
 
-export const listSupportRequests = ({ db }, cursor) =>
+export const listSupportRequests = (context, cursor) =>
   fetchPage(
-    db
+    context,
+    context.db
       .selectFrom('supportRequests as request')
       .innerJoin('members', 'members.id', 'request.memberId')
       .innerJoin('accounts', 'accounts.id', 'request.memberId')
@@ -19,25 +20,20 @@ export const listSupportRequests = ({ db }, cursor) =>
       .where('members.status', '<>', STATUS_DELETED),
     {
       cursor,
-      keys: [
-        ['request.createdAt', 'timestamptz'],
-        ['request.id', 'uuid'],
-      ],
-      presentRow: row => row,
+      listName: 'support_requests',
+      keys: ['request.createdAt', 'request.id'],
     },
   );
 
-export const listDeletionRequests = ({ db }, cursor) =>
+export const listDeletionRequests = (context, cursor) =>
   fetchPage(
-    db
+    context,
+    context.db
       .selectFrom('deletionRequests')
       .select(['memberId as id', 'requestedAt', 'completedAt']),
     {
       cursor,
-      keys: [
-        ['requestedAt', 'timestamptz'],
-        ['memberId', 'uuid'],
-      ],
-      presentRow: row => row,
+      listName: 'deletion_requests',
+      keys: ['requestedAt', 'memberId'],
     },
   );

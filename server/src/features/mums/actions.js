@@ -41,12 +41,10 @@ const selectThreads = (context, viewer) =>
 /** Lists threads, the most recently posted in first. */
 export const listThreads = (context, viewer, cursor) => {
   assertMumsCornerAccess(viewer);
-  return fetchPage(selectThreads(context, viewer), {
+  return fetchPage(context, selectThreads(context, viewer), {
     cursor,
-    keys: [
-      ['mumPosts.lastPostedAt', 'timestamptz'],
-      ['mumPosts.seq', 'integer'],
-    ],
+    listName: 'mum_threads',
+    keys: ['mumPosts.lastPostedAt', 'mumPosts.seq'],
     presentRow: row => presentThread(context, row),
   });
 };
@@ -63,10 +61,12 @@ export const getThread = async (context, viewer, threadId) => {
 export const listReplies = async (context, viewer, threadId, cursor) => {
   await getThread(context, viewer, threadId);
   return fetchPage(
+    context,
     selectPosts(context, viewer).where('mumPosts.parentId', '=', threadId),
     {
       cursor,
-      keys: [['mumPosts.seq', 'integer']],
+      listName: 'mum_replies',
+      keys: ['mumPosts.seq'],
       presentRow: row => presentPost(context, row),
     },
   );

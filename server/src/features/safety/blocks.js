@@ -51,6 +51,7 @@ export const unblockMember = ({ db }, blockerId, blockedId) =>
 
 export const listBlocks = (context, blockerId, cursor) =>
   fetchPage(
+    context,
     context.db
       .selectFrom('blocks')
       .innerJoin('members', 'members.id', 'blocks.blockedId')
@@ -63,10 +64,8 @@ export const listBlocks = (context, blockerId, cursor) =>
       .where('members.status', '<>', STATUS_DELETED),
     {
       cursor,
-      keys: [
-        ['blocks.createdAt', 'timestamptz'],
-        ['blocks.blockedId', 'uuid'],
-      ],
+      listName: 'blocks',
+      keys: ['blocks.createdAt', 'blocks.blockedId'],
       presentRow: row => ({
         ...presentMemberSummary(context, row.member),
         ...(row.isMutual && { photo: null }),

@@ -137,11 +137,8 @@ export const createReport = (context, viewer, input) =>
   });
 
 export const listOwnReports = (context, reporterId, cursor) =>
-  fetchPage(selectOwnReports(context, reporterId), {
+  fetchPage(context, selectOwnReports(context, reporterId), {
     cursor,
-    keys: [
-      ['reports.createdAt', 'timestamptz'],
-      ['reports.id', 'uuid'],
-    ],
-    presentRow: row => row,
+    listName: 'own_reports',
+    keys: ['reports.createdAt', 'reports.id'],
   });
