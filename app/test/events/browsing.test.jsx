@@ -70,6 +70,13 @@ describe('the Events tab', () => {
     ).toBeOnTheScreen();
   });
 
+  test('lists a nearby event once when she is invited to it', async () => {
+    const event = buildEvent({ role: 'invited' });
+    await renderApp(createPhoneWithEvents([event]), { screen: 'Events' });
+    expect(screen.getAllByText(event.title)).toHaveLength(1);
+    expect(screen.queryByText(/^No events here yet/)).toBeNull();
+  });
+
   test('is cached and read-only after an offline restart', async () => {
     const phone = createPhoneWithEvents([buildEvent()]);
     const { unmount } = await renderApp(phone, { screen: 'Events' });

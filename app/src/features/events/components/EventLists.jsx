@@ -20,23 +20,30 @@ const renderEvent = ({ item }) => (
 
 const getCardType = event => (event.photo ? 'photo' : 'plain');
 
-/** Her invitations, then the heading `title` over the events of `list`. */
-const EventList = ({ list, icon, title, empty }) => {
+/**
+ * Her invitations, then the heading `title` over the other events of `list`.
+ * With `isFiltered`, an invitation shows only where it matches the filter.
+ */
+const EventList = ({ list, icon, title, empty, isFiltered }) => {
   const invitations = useInvitations();
+  const invitedIds = isFiltered ? [] : invitations.items.map(({ id }) => id);
+  const events = list.items.filter(({ id }) => !invitedIds.includes(id));
+  const hasOnlyInvitations = events.length === 0 && list.items.length > 0;
   return (
     <CachedList
       list={list}
+      data={events}
       renderItem={renderEvent}
       getItemType={getCardType}
-      empty={empty}
+      empty={hasOnlyInvitations ? null : empty}
       ListHeaderComponent={
         <View style={styles.header}>
-          {invitations.items.length > 0 && (
+          {invitedIds.length > 0 && (
             <Section icon="mail" title="Invitations">
               <EventCardStack list={invitations} />
             </Section>
           )}
-          <Section icon={icon} title={title} />
+          {!hasOnlyInvitations && <Section icon={icon} title={title} />}
         </View>
       }
     />
@@ -61,6 +68,7 @@ export const NearbyEventList = ({ city, date, category, createAction }) => {
       list={list}
       icon="location"
       title={title}
+      isFiltered={Boolean(date || category)}
       empty={
         <EmptyState
           icon="calendar"
