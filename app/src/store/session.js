@@ -5,6 +5,7 @@ import {
 } from '@amikina/rules/profile';
 import { SUSPENDED, UNVERIFIED } from '@amikina/rules/refusals';
 import { ME_UPDATED, MEMBER_HIDDEN } from '@amikina/rules/socketEvents';
+import { createStore } from 'zustand';
 import { createBoundedCache } from '../services/boundedCache';
 import { createCredentials } from '../services/credentials';
 import { createHttpClient } from '../services/httpClient';
@@ -40,11 +41,21 @@ const subscribeToApproval = (session, listener) =>
     }
   });
 
-/** Starts the features and keeps the socket open while the app is in the foreground. */
+/**
+ * Starts the features. The socket is open in the foreground, and in the
+ * background until the queued messages are sent.
+ */
 const startMemberWork = (session, features) => {
-  const { socket } = session;
+  const { socket, sendState } = session;
   const syncSocket = () =>
-    session.isForeground() ? socket.connect() : socket.disconnect();
+    session.isForeground() || sendState.getState().hasQueuedMessages
+      ? socket.connect()
+      : socket.disconnect();
+  const syncSocketInBackground = () => {
+    if (!session.isForeground()) {
+      syncSocket();
+    }
+  };
   // A socket on a lost network reports itself connected until its ping times out.
   const restartSocketOnNetworkLoss = (state, previous) => {
     if (previous.hasNetwork && !state.hasNetwork) {
@@ -55,6 +66,7 @@ const startMemberWork = (session, features) => {
   const cleanups = [
     ...features.map(feature => feature.start?.(session)),
     session.onForegroundChange(syncSocket),
+    sendState.subscribe(syncSocketInBackground),
     subscribeToOnline(session.connection, syncSocket),
     session.connection.subscribe(restartSocketOnNetworkLoss),
     socket.disconnect,
@@ -141,6 +153,7 @@ export const openSession = async (runtime, tokens, onRefused) => {
     storage,
     cache,
     connection,
+    sendState: createStore(() => ({ hasQueuedMessages: false })),
     showToast: runtime.showToast,
     describeError: runtime.describeError,
     reportError,

@@ -57,6 +57,39 @@ beforeEach(async () => {
 
 afterEach(() => app.stop());
 
+describe('in the background', () => {
+  test('messages written just before she left are still sent', async () => {
+    await enqueueMessage({ text: 'First' });
+    await enqueueMessage({ text: 'Second', localPhoto: buildLocalPhoto() });
+
+    await app.setForeground(false);
+    await advanceTime(2 * ACK_DELAY_MS);
+
+    expect(listServerTexts()).toEqual(['First', 'Second']);
+  });
+
+  test('a message from before a restart is sent when the network returns', async () => {
+    phone.setOnline(false);
+    await enqueueMessage({ text: 'Hello' });
+    await restartApp();
+    await app.setForeground(false);
+
+    phone.setOnline(true);
+    await advanceTime(ACK_DELAY_MS);
+
+    expect(listServerTexts()).toEqual(['Hello']);
+  });
+
+  test('the socket closes once nothing is queued', async () => {
+    await enqueueMessage({ text: 'Hello' });
+
+    await app.setForeground(false);
+    await advanceTime(ACK_DELAY_MS);
+
+    expect(app.session.socket.isConnected()).toBe(false);
+  });
+});
+
 test('a message stays queued until its ack', async () => {
   await enqueueMessage({ text: 'Hello' });
   expect(listEntries()).toMatchObject([{ state: 'queued' }]);

@@ -3,14 +3,14 @@ import { InboxScreen } from './screens/InboxScreen';
 import { useUnreadTotal } from './store/inbox';
 import { subscribeToChatEvents } from './store/liveUpdates';
 import { useReadMarkStore } from './store/readMarks';
-import { getOutbox } from './store/sessionOutbox';
+import { getOutbox, startOutbox } from './store/sessionOutbox';
 
 const startChat = session => {
   const { sendUnsentMarks } = useReadMarkStore.getStore(session).getState();
   const cleanups = [
     ...subscribeToChatEvents(session),
     session.socket.onConnect(sendUnsentMarks),
-    getOutbox(session).start(),
+    startOutbox(session),
   ];
   return () => cleanups.forEach(cleanup => cleanup());
 };

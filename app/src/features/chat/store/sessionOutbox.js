@@ -1,3 +1,4 @@
+import { STATE_QUEUED } from '@amikina/rules/chat';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { uploadPhoto } from '../../../services/photosApi';
@@ -31,6 +32,26 @@ export const getOutbox = memoizePerSession(session =>
     onError: session.reportError,
   }),
 );
+
+/** Starts sending and keeps `session.sendState` current. Returns the function that stops this. */
+export const startOutbox = session => {
+  const { store, start } = getOutbox(session);
+  const publishSendState = ({ entries }) => {
+    const hasQueuedMessages = entries.some(
+      ({ state }) => state === STATE_QUEUED,
+    );
+    if (hasQueuedMessages !== session.sendState.getState().hasQueuedMessages) {
+      session.sendState.setState({ hasQueuedMessages });
+    }
+  };
+  publishSendState(store.getState());
+  const unsubscribe = store.subscribe(publishSendState);
+  const stop = start();
+  return () => {
+    unsubscribe();
+    stop();
+  };
+};
 
 export const useOutbox = () => getOutbox(useSession());
 
