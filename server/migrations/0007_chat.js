@@ -29,6 +29,7 @@ export const up = db =>
     ) with (fillfactor = 80);
     create index on conversation_members (member_id, last_message_at, conversation_id);
     create index on conversation_members (member_id) where received_seq > read_seq;
+    create index on conversation_members (member_id, last_message_at, conversation_id) where received_seq = 0;
 
     create table messages (
       id uuid primary key,

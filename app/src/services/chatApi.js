@@ -1,6 +1,9 @@
 export const listConversations = (client, { cursor }) =>
   client.get('/conversations', { params: { cursor } });
 
+export const listNewConversations = (client, { cursor }) =>
+  client.get('/conversations/new', { params: { cursor } });
+
 export const listMessages = (
   client,
   conversationId,

@@ -62,6 +62,13 @@ describe('Chats', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a new friend beyond the loaded chats stands in the row on top', async () => {
+    addConversation(state);
+    state.newConversations = state.conversations.splice(0);
+    await renderInbox();
+    expect(screen.getByLabelText('Sofia, new friend')).toBeOnTheScreen();
+  });
+
   test('a new friend’s first message moves her into the list, unread', async () => {
     const conversation = addConversation(state);
     await renderInbox();

@@ -87,6 +87,12 @@ const chatSurfaces = [
     { otherwise: 'absent', stranger: 'present', blocking: 'present' },
   ),
   defineRoute(
+    'GET /conversations/new',
+    'member',
+    ({ newConversationId }) => ({ marker: newConversationId }),
+    VISIBLE_TO_VIEWER,
+  ),
+  defineRoute(
     'GET /conversations/{id} (can message)',
     'member',
     ({ conversationId }) => ({

@@ -25,6 +25,7 @@ const createOthers = async context => ({
   cheerSender: await createMum(context, 'Sender'),
   cheerRecipient: await createMum(context, 'Recipient'),
   friend: await createMum(context, 'Friend'),
+  newFriend: await createMum(context, 'Silent'),
   groupPeer: await createMum(context, 'Peer'),
 });
 
@@ -89,6 +90,11 @@ export const createScenario = async context => {
     others: Object.values(others),
     ...others,
     ...(await createFriendship(context, viewer, others.friend)),
+    newConversationId: await openDirectConversation(
+      context,
+      viewer.id,
+      others.newFriend.id,
+    ),
     groupEvent,
     groupMessage: await createMessage(
       context,

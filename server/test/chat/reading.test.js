@@ -58,6 +58,24 @@ test('the list puts the latest message first and totals the unread ones', async 
   assert.equal(inbox.unreadCount, 3);
 });
 
+test('a direct chat is listed as new until its first message', async () => {
+  const { lena, conversationId } = await createDirectChat(context);
+  await createGroupChat(context, [lena]);
+  const listNewIds = async () => {
+    const { body } = await server.sendRequest(
+      lena,
+      'GET',
+      '/conversations/new',
+    );
+    return body.items.map(item => item.id);
+  };
+  assert.deepEqual(await listNewIds(), [conversationId]);
+
+  await createMessage(context, lena, conversationId, 'Hello');
+
+  assert.deepEqual(await listNewIds(), []);
+});
+
 test('the list pages through chats of the same instant without repeats', async () => {
   const { lena } = await createDirectChat(context);
   for (let count = 0; count < DEFAULT_PAGE_SIZE; count++) {

@@ -121,7 +121,12 @@ const handleSend = ({ state, payload, push }) => {
 
 export const chatRoutes = {
   // Each `{ error }` or `{ isAckLost }` in sendFaults applies to one message:send.
-  createState: () => ({ conversations: [], messages: [], sendFaults: [] }),
+  createState: () => ({
+    conversations: [],
+    newConversations: [],
+    messages: [],
+    sendFaults: [],
+  }),
   routes: {
     'GET /conversations': ({ state }) => ({
       items: state.conversations,
@@ -130,6 +135,10 @@ export const chatRoutes = {
         (sum, item) => sum + item.unreadCount,
         0,
       ),
+    }),
+    'GET /conversations/new': ({ state }) => ({
+      items: state.newConversations,
+      nextCursor: null,
     }),
     'GET /conversations/:id': ({ state, params }) =>
       findConversation(state, params.id),

@@ -8,7 +8,11 @@ import {
   INTEGER,
 } from '../../http/replySchemas.js';
 import { conversationReply } from './conversationReplies.js';
-import { getConversation, listConversations } from './conversations.js';
+import {
+  getConversation,
+  listConversations,
+  listNewConversations,
+} from './conversations.js';
 import { listMessages } from './history.js';
 import { messageReply } from './messageReplies.js';
 
@@ -35,6 +39,17 @@ export const chatRoutes = async (app, { context }) => {
     },
     handler: ({ viewer, query }) =>
       listConversations(context, viewer, query.cursor),
+  });
+
+  app.get('/conversations/new', {
+    config,
+    schema: {
+      summary: 'List her direct chats in which nobody has written yet',
+      querystring: pageQuerySchema,
+      response: { 200: describePage(conversationReply) },
+    },
+    handler: ({ viewer, query }) =>
+      listNewConversations(context, viewer, query.cursor),
   });
 
   app.get('/conversations/:id', {

@@ -1,37 +1,40 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useSession } from '../../../store/sessionContext';
 import { ConversationAvatar } from './ConversationAvatar';
 
-export const NewFriendsRail = ({ conversations }) => {
+export const NewFriendsRail = ({ conversations, onEndReached }) => {
   const { navigate } = useSession();
+
+  const renderFriend = ({ item: conversation }) => (
+    <Touchable
+      label={`${conversation.title}, new friend`}
+      onPress={() =>
+        navigate('Conversation', { conversationId: conversation.id })
+      }
+      style={styles.friend}
+    >
+      <ConversationAvatar conversation={conversation} size={66} hasRing />
+      <Text variant="small" weight="semibold" numberOfLines={1}>
+        {conversation.title}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <View style={styles.section}>
       <Text isHeading variant="subheading" style={styles.heading}>
         New friends
       </Text>
-      <ScrollView
+      <FlatList
         horizontal
+        data={conversations}
+        renderItem={renderFriend}
+        onEndReached={onEndReached}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.railContent}
-      >
-        {conversations.map(conversation => (
-          <Touchable
-            key={conversation.id}
-            label={`${conversation.title}, new friend`}
-            onPress={() =>
-              navigate('Conversation', { conversationId: conversation.id })
-            }
-            style={styles.friend}
-          >
-            <ConversationAvatar conversation={conversation} size={66} hasRing />
-            <Text variant="small" weight="semibold" numberOfLines={1}>
-              {conversation.title}
-            </Text>
-          </Touchable>
-        ))}
-      </ScrollView>
+      />
     </View>
   );
 };

@@ -12,7 +12,7 @@ import { spacing } from '../../../constants/theme';
 import { AgreedMeetings } from '../../meetings/components/AgreedMeetings';
 import { ConversationRow } from '../components/ConversationRow';
 import { NewFriendsRail } from '../components/NewFriendsRail';
-import { useInbox } from '../store/inbox';
+import { useInbox, useNewConversations } from '../store/inbox';
 import { useOutbox } from '../store/sessionOutbox';
 
 const renderConversation = ({ item }) => (
@@ -21,6 +21,7 @@ const renderConversation = ({ item }) => (
 
 export const InboxScreen = ({ navigation }) => {
   const inbox = useInbox();
+  const newConversations = useNewConversations();
   const entries = useStore(useOutbox().store, state => state.entries);
 
   const isNewFriend = ({ id, peer, canMessage, lastMessage }) =>
@@ -28,7 +29,13 @@ export const InboxScreen = ({ navigation }) => {
     canMessage &&
     lastMessage === null &&
     !entries.some(entry => entry.conversationId === id);
-  const newFriends = inbox.items.filter(isNewFriend);
+  // A chat in the inbox follows live messages, so that copy is preferred.
+  const newFriends = [
+    ...inbox.items.filter(isNewFriend),
+    ...newConversations.items.filter(
+      ({ id }) => !inbox.items.some(item => item.id === id),
+    ),
+  ];
   const conversations = inbox.items.filter(item => !isNewFriend(item));
   const hasNewFriends = newFriends.length > 0;
 
@@ -36,7 +43,12 @@ export const InboxScreen = ({ navigation }) => {
     <View>
       <VerificationBanner style={styles.banner} />
       <AgreedMeetings />
-      {hasNewFriends && <NewFriendsRail conversations={newFriends} />}
+      {hasNewFriends && (
+        <NewFriendsRail
+          conversations={newFriends}
+          onEndReached={newConversations.loadMore}
+        />
+      )}
       {inbox.items.length > 0 && (
         <Text isHeading variant="subheading" style={styles.heading}>
           Messages

@@ -1,6 +1,9 @@
 import { isUnreadFor, MAX_UNREAD_COUNT } from '@amikina/rules/chat';
 import { useStore } from 'zustand';
-import { listConversations } from '../../../services/chatApi';
+import {
+  listConversations,
+  listNewConversations,
+} from '../../../services/chatApi';
 import { defineCachedList } from '../../../store/cachedList';
 import { useSession } from '../../../store/sessionContext';
 
@@ -9,6 +12,13 @@ export const useInbox = defineCachedList({
   fetchPage: listConversations,
   involvesMember: ({ peer, lastMessage }, memberId) =>
     peer?.id === memberId || lastMessage?.senderId === memberId,
+});
+
+/** Her chats without a message, including those beyond the inbox's loaded pages. */
+export const useNewConversations = defineCachedList({
+  name: 'chat.new',
+  fetchPage: listNewConversations,
+  involvesMember: ({ peer }, memberId) => peer.id === memberId,
 });
 
 export const useUnreadTotal = () => useInbox().extra.unreadCount ?? 0;
