@@ -32,16 +32,16 @@ const suspendAccount = (context, member) =>
     { memberId: member.id, reason: 'Spam' },
   );
 
-const addReports = reporterCount =>
-  applyToOthers(async (context, other) => {
+const addReports =
+  reporterCount =>
+  async (context, { others }) => {
     for (let index = 0; index < reporterCount; index += 1) {
-      await reportMember(
-        context,
-        await createMember(context, { photoCount: 0 }),
-        other,
-      );
+      const reporter = await createMember(context, { photoCount: 0 });
+      for (const other of others) {
+        await reportMember(context, reporter, other);
+      }
     }
-  });
+  };
 
 /**
  * `apply` changes the scenario. `hidesOthers` selects a surface's
