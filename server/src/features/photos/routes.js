@@ -34,6 +34,10 @@ const signedQuerySchema = defineObject({
 });
 
 async function* readUploadChunks(request) {
+  // request.file() never settles once the connection has closed.
+  if (request.raw.destroyed) {
+    throw createFieldRefusal('file', 'The upload was interrupted.');
+  }
   let part;
   try {
     part = await request.file();
