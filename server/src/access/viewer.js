@@ -43,25 +43,28 @@ export const selectOwnedEntitlements = memberId =>
     .where('entitlements.memberId', '=', memberId)
     .where('entitlements.revokedAt', 'is', null);
 
-const findViewerRow = defineBatchedLookup('viewer', (db, sessionId) =>
-  db
-    .selectFrom('sessions')
-    .leftJoin('members', 'members.id', 'sessions.accountId')
-    .select([
-      'members.status',
-      'members.firstName',
-      'members.cityId',
-      'members.travelCityId',
-      'members.radiusKm',
-      'members.minAge',
-      'members.maxAge',
-      'members.isMum',
-      sql`to_json(members.interests)`.as('interests'),
-      sql`to_json(array${selectOwnedEntitlements(eb.ref('members.id')).select('product')})`.as(
-        'products',
-      ),
-    ])
-    .where('sessions.id', '=', sessionId),
+const findViewerRow = defineBatchedLookup(
+  'viewer',
+  ['sessionId'],
+  (db, { sessionId }) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('members', 'members.id', 'sessions.accountId')
+      .select([
+        'members.status',
+        'members.firstName',
+        'members.cityId',
+        'members.travelCityId',
+        'members.radiusKm',
+        'members.minAge',
+        'members.maxAge',
+        'members.isMum',
+        sql`to_json(members.interests)`.as('interests'),
+        sql`to_json(array${selectOwnedEntitlements(eb.ref('members.id')).select('product')})`.as(
+          'products',
+        ),
+      ])
+      .where('sessions.id', '=', sessionId),
 );
 
 const assertAccess = (status, access) => {
@@ -87,7 +90,7 @@ const assertAccess = (status, access) => {
  * meets the `access` level. `status` is null before onboarding.
  */
 export const loadViewer = async (context, { memberId, sessionId }, access) => {
-  const row = await findViewerRow(context, sessionId);
+  const row = await findViewerRow(context, { sessionId });
   if (!row || row.status === STATUS_DELETED) {
     throw new Refusal(UNAUTHORIZED);
   }

@@ -5,45 +5,53 @@ import { definePreparedQuery } from './preparedQuery.js';
 const MAX_BATCH_SIZE = 200;
 
 /**
- * Defines a lookup by UUID whose concurrent calls share one prepared query.
- * `buildQuery(db, id)` returns the query for one `id` expression. Nothing is
- * cached. Returns `(context, id) => Promise<row | undefined>`.
+ * Defines a lookup whose concurrent calls share one prepared query. A key holds
+ * a UUID or null for each of `keyNames`. `buildQuery(db, key)` returns the query
+ * for one key of expressions. Nothing is cached. Returns
+ * `(context, key) => Promise<row | undefined>`.
  */
-export const defineBatchedLookup = (name, buildQuery) => {
-  const fetchRows = definePreparedQuery(name, (db, param) =>
-    db
-      // The subquery hides the array's length, so that one plan serves all batches.
-      .selectFrom(
-        sql`unnest((select ${param('ids', 'uuid[]')}))`.as('lookupId'),
-      )
-      .crossJoinLateral(
-        buildQuery(db, sql.ref('lookupId')).limit(sql.lit(1)).as('found'),
-      )
-      .select('lookupId')
-      .selectAll('found'),
-  );
+export const defineBatchedLookup = (name, keyNames, buildQuery) => {
+  const fetchRows = definePreparedQuery(name, (db, param) => {
+    // The subquery hides the array's length, so that one plan serves all batches.
+    const arrays = keyNames.map(
+      keyName => sql`(select ${param(keyName, 'uuid[]')})`,
+    );
+    const keys = sql`unnest(${sql.join(arrays)}) with ordinality`.as(
+      sql`lookup (${sql.join(keyNames.map(sql.ref))}, lookup_number)`,
+    );
+    const key = Object.fromEntries(
+      keyNames.map(keyName => [keyName, sql.ref(`lookup.${keyName}`)]),
+    );
+    return db
+      .selectFrom(keys)
+      .crossJoinLateral(buildQuery(db, key).limit(sql.lit(1)).as('found'))
+      .select('lookupNumber')
+      .selectAll('found');
+  });
+
+  const fetchBatch = async (db, keys) => {
+    const values = Object.fromEntries(
+      keyNames.map(keyName => [keyName, keys.map(key => key[keyName])]),
+    );
+    const results = keys.map(() => undefined);
+    for (const { lookupNumber, ...row } of await fetchRows({ db }, values)) {
+      results[lookupNumber - 1] = row;
+    }
+    return results;
+  };
 
   const createLoader = db =>
-    new DataLoader(
-      async ids => {
-        const rows = await fetchRows({ db }, { ids });
-        const rowsById = new Map(
-          rows.map(({ lookupId, ...row }) => [lookupId, row]),
-        );
-        return ids.map(id => rowsById.get(id));
-      },
-      {
-        cache: false,
-        maxBatchSize: MAX_BATCH_SIZE,
-        batchScheduleFn: setImmediate,
-      },
-    );
+    new DataLoader(keys => fetchBatch(db, keys), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    });
 
   const loadersByDatabase = new WeakMap();
-  return ({ db }, id) => {
+  return ({ db }, key) => {
     if (!loadersByDatabase.has(db)) {
       loadersByDatabase.set(db, createLoader(db));
     }
-    return loadersByDatabase.get(db).load(id);
+    return loadersByDatabase.get(db).load(key);
   };
 };

@@ -41,7 +41,7 @@ export const meReply = describeObject({
   createdAt: INSTANT,
 });
 
-const findMeRow = defineBatchedLookup('me', (db, memberId) =>
+const findMeRow = defineBatchedLookup('me', ['memberId'], (db, { memberId }) =>
   db
     .selectFrom('members')
     .innerJoin('accounts', 'accounts.id', 'members.id')
@@ -70,7 +70,7 @@ const findMeRow = defineBatchedLookup('me', (db, memberId) =>
 
 /** Returns the member's own profile as a `meReply`. */
 export const getMe = async (context, memberId) => {
-  const row = await findMeRow(context, memberId);
+  const row = await findMeRow(context, { memberId });
   if (!row) {
     throw new Refusal(PROFILE_REQUIRED);
   }

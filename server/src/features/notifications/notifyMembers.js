@@ -7,8 +7,9 @@
  */
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@amikina/rules/notifications';
 import { normalizeLine, truncateText } from '@amikina/rules/text';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isVisibleMember } from '../../access/members.js';
-import { definePreparedQuery } from '../../database/preparedQuery.js';
+import { defineBatchedLookup } from '../../database/batchedLookup.js';
 import { runAfterCommit } from '../../database/transaction.js';
 import { deletePushToken } from './pushTokens.js';
 
@@ -21,28 +22,38 @@ const selectSettings = eb =>
     eb.fn.coalesce(`notificationSettings.${key}`, eb.lit(defaultValue)).as(key),
   );
 
-/** One row for each registered phone, with its member's settings. */
-const fetchRecipients = definePreparedQuery('push_recipients', (db, param) =>
-  db
-    .selectFrom('members')
-    .innerJoin('sessions', 'sessions.accountId', 'members.id')
-    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-    .leftJoin(
-      'notificationSettings',
-      'notificationSettings.memberId',
-      'members.id',
-    )
-    .select(['members.id', 'pushTokens.token', 'pushTokens.platform'])
-    .select(selectSettings)
-    .where(eb => eb('members.id', '=', eb.fn.any(param('memberIds', 'uuid[]'))))
-    .where(isVisibleMember(param('actorId', 'uuid'))),
+/** A member's settings and her registered `phones`. */
+const findRecipient = defineBatchedLookup(
+  'push_recipient',
+  ['memberId', 'actorId'],
+  (db, { memberId, actorId }) =>
+    db
+      .selectFrom('members')
+      .leftJoin(
+        'notificationSettings',
+        'notificationSettings.memberId',
+        'members.id',
+      )
+      .select([
+        'members.id',
+        jsonArrayFrom(
+          db
+            .selectFrom('sessions')
+            .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+            .select(['pushTokens.token', 'pushTokens.platform'])
+            .where('sessions.accountId', '=', memberId),
+        ).as('phones'),
+      ])
+      .select(selectSettings)
+      .where('members.id', '=', memberId)
+      .where(isVisibleMember(actorId)),
 );
 
-const sendPush = async (context, recipient, notification) => {
+const sendPush = async (context, recipient, phone, notification) => {
   const { id, kind, title, body, preview, link } = notification;
   const { isTokenExpired } = await context.pushSender.sendPush({
-    token: recipient.token,
-    platform: recipient.platform,
+    token: phone.token,
+    platform: phone.platform,
     message: {
       id,
       kind,
@@ -56,24 +67,22 @@ const sendPush = async (context, recipient, notification) => {
     },
   });
   if (isTokenExpired) {
-    await deletePushToken(context, recipient.token);
+    await deletePushToken(context, phone.token);
   }
 };
 
-const deliverNotification = async (context, memberIds, notification) => {
+const deliverNotification = async (context, memberId, notification) => {
   const logFailure = err => context.log.warn({ err }, 'Push delivery failed');
-  try {
-    const { kind, actorId = null } = notification;
-    const recipients = await fetchRecipients(context, { memberIds, actorId });
+  const { kind, actorId = null } = notification;
+  const recipient = await findRecipient(context, { memberId, actorId }).catch(
+    logFailure,
+  );
+  if (recipient?.[kind]) {
     await Promise.all(
-      recipients
-        .filter(recipient => recipient[kind])
-        .map(recipient =>
-          sendPush(context, recipient, notification).catch(logFailure),
-        ),
+      recipient.phones.map(phone =>
+        sendPush(context, recipient, phone, notification).catch(logFailure),
+      ),
     );
-  } catch (error) {
-    logFailure(error);
   }
 };
 
@@ -92,12 +101,14 @@ export const notifyMembers = (context, memberIds, notification) => {
     return;
   }
   runAfterCommit(context, committedContext => {
-    const delivery = deliverNotification(
-      committedContext,
-      memberIds,
-      notification,
-    ).finally(() => pendingDeliveries.delete(delivery));
-    pendingDeliveries.add(delivery);
+    for (const memberId of new Set(memberIds)) {
+      const delivery = deliverNotification(
+        committedContext,
+        memberId,
+        notification,
+      ).finally(() => pendingDeliveries.delete(delivery));
+      pendingDeliveries.add(delivery);
+    }
   });
 };
 
