@@ -1,7 +1,7 @@
 import { isRecipient } from '../../access/conversations.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 
-/** Query for the `memberId` of everyone who receives what `senderId` sends, herself included. */
-export const selectRecipients = (db, conversationId, senderId) =>
+const fetchRecipients = definePreparedQuery('recipients', (db, param) =>
   db
     .selectFrom('conversations')
     .innerJoin(
@@ -10,15 +10,19 @@ export const selectRecipients = (db, conversationId, senderId) =>
       'conversations.id',
     )
     .select('conversationMembers.memberId')
-    .where('conversations.id', '=', conversationId)
-    .where(isRecipient(senderId));
+    .where('conversations.id', '=', param('conversationId', 'uuid'))
+    .where(isRecipient(param('senderId', 'uuid'))),
+);
 
-/** With no `senderId`, returns everyone who can open the conversation. */
+/**
+ * Returns everyone who receives what `senderId` sends, herself included. With
+ * no `senderId`, that is everyone who can open the conversation.
+ */
 export const listRecipientIds = async (
-  { db },
+  context,
   conversationId,
   senderId = null,
 ) => {
-  const rows = await selectRecipients(db, conversationId, senderId).execute();
+  const rows = await fetchRecipients(context, { conversationId, senderId });
   return rows.map(row => row.memberId);
 };

@@ -6,6 +6,7 @@ import {
   selectPeerId,
 } from '../../access/conversations.js';
 import { ACCESS_VERIFIED, loadViewer } from '../../access/viewer.js';
+import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { runInTransaction } from '../../database/transaction.js';
 import { createNotFoundRefusal, Refusal } from '../../Refusal.js';
 import { attachPhotos } from '../photos/actions.js';
@@ -15,21 +16,23 @@ import { MESSAGE_COLUMNS, presentMessage } from './messageReplies.js';
 import { selectSentMessage } from './messageQueries.js';
 import { storeDraft } from './storeDraft.js';
 
+const fetchSentMessages = definePreparedQuery('sent_message', (db, param) =>
+  selectSentMessage(
+    db,
+    param('senderId', 'uuid'),
+    param('clientId', 'uuid'),
+  ).select(MESSAGE_COLUMNS),
+);
+
 /** Returns the message that `senderId` already sent with `clientId`, or undefined. */
 export const findSentMessage = async (context, senderId, clientId) => {
-  const row = await selectSentMessage(context.db, senderId, clientId)
-    .select(MESSAGE_COLUMNS)
-    .executeTakeFirst();
+  const [row] = await fetchSentMessages(context, { senderId, clientId });
   return row && presentMessage(context, row);
 };
 
-/** Returns `{ id, type, peerId }`, or throws `not_found` or `blocked`. */
-export const getWritableConversation = async (
-  { db },
-  memberId,
-  conversationId,
-) => {
-  const { canWrite, ...conversation } = await db
+const fetchWriteAccess = definePreparedQuery('write_access', (db, param) => {
+  const memberId = param('memberId', 'uuid');
+  return db
     .selectFrom('conversations')
     .select([
       'id',
@@ -37,9 +40,21 @@ export const getWritableConversation = async (
       selectPeerId(memberId).as('peerId'),
       canWriteInConversation(memberId).as('canWrite'),
     ])
-    .where('id', '=', conversationId)
-    .where(canOpenConversation(memberId))
-    .executeTakeFirstOrThrow(createNotFoundRefusal);
+    .where('id', '=', param('conversationId', 'uuid'))
+    .where(canOpenConversation(memberId));
+});
+
+/** Returns `{ id, type, peerId }`, or throws `not_found` or `blocked`. */
+export const getWritableConversation = async (
+  context,
+  memberId,
+  conversationId,
+) => {
+  const [row] = await fetchWriteAccess(context, { memberId, conversationId });
+  if (!row) {
+    throw createNotFoundRefusal();
+  }
+  const { canWrite, ...conversation } = row;
   if (!canWrite) {
     throw new Refusal(BLOCKED);
   }
