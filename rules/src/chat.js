@@ -5,6 +5,7 @@ import {
   defineText,
   pageQuerySchema,
 } from './fields.js';
+import { collapseWhitespace } from './text.js';
 
 export const CONVERSATION_DIRECT = 'direct';
 export const CONVERSATION_EVENT = 'event';
@@ -40,7 +41,7 @@ const MAX_SEQ = 999_999_999;
 const conversationIdField = defineId().required('Choose a chat.');
 const seqField = defineInteger({ min: 0, max: MAX_SEQ });
 
-export const messageTextField = defineText({
+const messageTextField = defineText({
   maxLength: MAX_MESSAGE_LENGTH,
   isMultiline: true,
 }).default('');
@@ -88,7 +89,7 @@ export const summarizeMessage = ({
   if (meetSuggestion) {
     return `Meeting suggestion: ${meetSuggestion.place}`;
   }
-  const line = text.replace(/\s+/g, ' ');
+  const line = collapseWhitespace(text);
   if (photo) {
     return line ? `Photo: ${line}` : 'Photo';
   }

@@ -12,18 +12,22 @@ const MAX_CURSOR_LENGTH = 400;
 const isRecord = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+const pickKnownFields = (record, schema) => {
+  const knownFields = {};
+  for (const key of Object.keys(record)) {
+    if (Object.hasOwn(schema.fields, key)) {
+      knownFields[key] = record[key];
+    }
+  }
+  return knownFields;
+};
+
 /** An object schema that drops keys outside its fields. */
 export const defineObject = fields =>
   object(fields)
     .default(undefined)
     .transform((value, _original, schema) =>
-      isRecord(value)
-        ? Object.fromEntries(
-            Object.keys(schema.fields)
-              .filter(key => key in value)
-              .map(key => [key, value[key]]),
-          )
-        : value,
+      isRecord(value) ? pickKnownFields(value, schema) : value,
     )
     .typeError('This must be a set of named fields.');
 
@@ -37,23 +41,25 @@ export const defineString = (message, normalize = normalizeLine) =>
     .nonNullable(message);
 
 /** Free text. `minLength` applies to non-empty text; add `.required()` to refuse empty text. */
-export const defineText = ({ minLength = 0, maxLength, isMultiline = false }) =>
-  defineString(
+export const defineText = ({ minLength, maxLength, isMultiline = false }) => {
+  const schema = defineString(
     'Enter this as text.',
     isMultiline ? normalizeText : normalizeLine,
-  )
-    .test({
-      name: 'min',
-      params: { min: minLength },
-      message: `Use at least ${minLength} characters.`,
-      test: value => !value || countCharacters(value) >= minLength,
-    })
-    .test({
-      name: 'max',
-      params: { max: maxLength },
-      message: `Use at most ${maxLength} characters.`,
-      test: value => !value || countCharacters(value) <= maxLength,
-    });
+  ).test({
+    name: 'max',
+    params: { max: maxLength },
+    message: `Use at most ${maxLength} characters.`,
+    test: value => !value || countCharacters(value) <= maxLength,
+  });
+  return minLength
+    ? schema.test({
+        name: 'min',
+        params: { min: minLength },
+        message: `Use at least ${minLength} characters.`,
+        test: value => !value || countCharacters(value) >= minLength,
+      })
+    : schema;
+};
 
 export const defineId = (message = 'This is not a valid id.') =>
   defineString(message, text => text.trim().toLowerCase()).matches(

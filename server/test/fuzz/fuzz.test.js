@@ -187,7 +187,11 @@ for (const { event, schema } of socketHandlers) {
         listInputMutations: input => [
           ...listMutations(
             input,
-            { properties: { body: convertSchema(schema) } },
+            {
+              properties: {
+                body: convertSchema(schema.resolve({ value: input.body })),
+              },
+            },
             FUZZ_OPTIONS,
           ),
           () => ({ body: Buffer.from('binary') }),

@@ -40,7 +40,7 @@ const toDraftRecord = draft => ({
   text: draft.text,
   photo: draft.photo,
   meet_suggestion: draft.meetSuggestion,
-  created_at: draft.createdAt,
+  created_at: draft.createdAt.toISOString(),
   version: draft.version,
 });
 
@@ -109,15 +109,20 @@ const buildRecipientUpdate = db =>
 /** A message that is not stored yet. `values` holds its `conversationId`, `kind`, `senderId` and content. */
 export const createDraft = ({ clock }, values) => ({
   id: randomUUID(),
+  conversationId: values.conversationId,
+  kind: values.kind,
+  senderId: values.senderId,
+  sessionId: values.sessionId,
+  socketId: values.socketId,
+  clientId: values.clientId ?? null,
+  text: values.text,
+  photo: values.photo ?? null,
+  meetSuggestion: values.meetSuggestion ?? null,
   seq: null,
   senderName: null,
   version: 1,
-  clientId: null,
-  photo: null,
-  meetSuggestion: null,
   isRemoved: false,
-  createdAt: clock.now().toISOString(),
-  ...values,
+  createdAt: clock.now(),
 });
 
 const deliverMessage = (
