@@ -20,6 +20,10 @@ export const createSocketServer = (app, { socketAdapter }) => {
     adapter: socketAdapter,
     allowRequest: createHandshakePacer(app.server),
   });
+  // Socket.IO would keep each connection's HTTP request in memory.
+  io.engine.on('connection', connection => {
+    connection.request = null;
+  });
   const upgradedConnections = new Set();
   app.server.on('upgrade', (_request, connection) => {
     upgradedConnections.add(connection);
