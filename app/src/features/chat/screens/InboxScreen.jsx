@@ -40,7 +40,7 @@ export const InboxScreen = ({ navigation }) => {
   const hasNewFriends = newFriends.length > 0;
 
   const listHeader = (
-    <View>
+    <View style={styles.listHeader}>
       <VerificationBanner style={styles.banner} />
       <AgreedMeetings />
       {hasNewFriends && (
@@ -91,6 +91,7 @@ export const InboxScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
+  listHeader: { paddingTop: spacing.sm },
   banner: { marginHorizontal: spacing.xxl, marginBottom: spacing.lg },
   heading: { marginHorizontal: spacing.xxl },
   inlineEmpty: { marginTop: spacing.md, marginHorizontal: spacing.xxl },
