@@ -13,6 +13,7 @@ export const buildCity = overrides => ({
   name: 'Munich',
   region: 'Bavaria',
   country: 'DE',
+  countryName: 'Germany',
   timezone: 'Europe/Berlin',
   ...overrides,
 });
@@ -22,6 +23,7 @@ export const VIENNA = buildCity({
   name: 'Vienna',
   region: 'Vienna',
   country: 'AT',
+  countryName: 'Austria',
   timezone: 'Europe/Vienna',
 });
 

@@ -3,6 +3,7 @@ import { UNAVAILABLE } from '@amikina/rules/refusals';
 import { sql } from 'kysely';
 import { getCountryCallingCode } from 'libphonenumber-js/max';
 import { ACCESS_OPEN } from '../access/viewer.js';
+import { getCountryName } from '../features/cities/countryNames.js';
 import { Refusal } from '../Refusal.js';
 import {
   describeArray,
@@ -26,11 +27,9 @@ const metaReply = describeObject({
   rulesVersion: INTEGER,
 });
 
-const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
-
 const presentCountry = code => ({
   code,
-  name: COUNTRY_NAMES.of(code),
+  name: getCountryName(code),
   callingCode: getCountryCallingCode(code),
 });
 

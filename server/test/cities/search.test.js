@@ -59,6 +59,7 @@ test('a city has its GeoNames id, region and time zone', async () => {
     name: 'Munich',
     region: 'Bavaria',
     country: 'DE',
+    countryName: 'Germany',
     timezone: 'Europe/Berlin',
   });
 });

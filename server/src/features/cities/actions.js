@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { definePreparedQuery } from '../../database/preparedQuery.js';
 import { createFieldRefusal } from '../../Refusal.js';
+import { listCountrySpellings } from './countryNames.js';
 import { foldName } from './foldName.js';
 import { CITY_COLUMNS } from './replies.js';
 
@@ -13,10 +14,6 @@ const INDEXED_PREFIX_LENGTH = 5;
 const EXACT_MATCH_BONUS = 150;
 // Shorter input is more often the start of a name than a whole one.
 const MIN_EXACT_MATCH_LENGTH = 4;
-
-const COUNTRY_NAMES = ['en', 'de'].map(
-  locale => new Intl.DisplayNames(locale, { type: 'region' }),
-);
 
 const defineNameSearch = prefixLength =>
   definePreparedQuery(`city_search_${prefixLength}`, (db, param) => {
@@ -83,11 +80,9 @@ const searchByName = async (context, text, limit) => {
 };
 
 const isInArea = (city, area) =>
-  [
-    city.country,
-    city.region ?? '',
-    ...COUNTRY_NAMES.map(names => names.of(city.country)),
-  ].some(name => foldName(name).startsWith(foldName(area)));
+  [city.region ?? '', ...listCountrySpellings(city.country)].some(name =>
+    foldName(name).startsWith(foldName(area)),
+  );
 
 /**
  * Finds cities by the start of any of their names. A region or country may

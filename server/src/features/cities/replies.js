@@ -5,6 +5,7 @@ import {
   describeObject,
   STRING,
 } from '../../http/replySchemas.js';
+import { getCountryName } from './countryNames.js';
 
 export const cityReply = describeObject({
   id: STRING,
@@ -12,6 +13,16 @@ export const cityReply = describeObject({
   region: describeNullable(STRING),
   country: STRING,
   timezone: STRING,
+});
+
+export const cityResultReply = describeObject({
+  ...cityReply.properties,
+  countryName: STRING,
+});
+
+export const presentCityResult = city => ({
+  ...city,
+  countryName: getCountryName(city.country),
 });
 
 /** The select list on `cities` that yields a `cityReply`. */

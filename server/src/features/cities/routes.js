@@ -2,7 +2,7 @@ import { cityQuerySchema } from '@amikina/rules/cities';
 import { ACCESS_OPEN } from '../../access/viewer.js';
 import { describePage } from '../../http/replySchemas.js';
 import { searchCities } from './actions.js';
-import { cityReply } from './replies.js';
+import { cityResultReply, presentCityResult } from './replies.js';
 
 export const cityRoutes = async (app, { context }) => {
   app.get('/cities', {
@@ -10,10 +10,10 @@ export const cityRoutes = async (app, { context }) => {
     schema: {
       summary: 'Search cities by name',
       querystring: cityQuerySchema,
-      response: { 200: describePage(cityReply) },
+      response: { 200: describePage(cityResultReply) },
     },
     handler: async ({ query }) => ({
-      items: await searchCities(context, query.q),
+      items: (await searchCities(context, query.q)).map(presentCityResult),
       nextCursor: null,
     }),
   });
