@@ -15,9 +15,12 @@ body {
   overflow: clip;
 }
 
-/* A phone draws no scrollbars and no focus ring around text fields. */
+/* A phone has no scrollbars, image selection or focus ring around text fields. */
 * {
   scrollbar-width: none;
+}
+#root img {
+  user-select: none;
 }
 #root input,
 #root textarea {
