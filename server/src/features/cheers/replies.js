@@ -42,7 +42,7 @@ export const newCheerReply = describeObject({
   ...allowanceReply.properties,
 });
 
-export const receivedCheerReply = describeObject({
+const receivedCheerReply = describeObject({
   id: STRING,
   day: STRING,
   blur: describeArray(STRING),

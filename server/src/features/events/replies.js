@@ -82,7 +82,7 @@ export const selectEventColumns = viewerId => [
   selectEventRole(viewerId).as('role'),
 ];
 
-export const getEventStatus = (event, now) => {
+const getEventStatus = (event, now) => {
   if (event.isCancelled) {
     return EVENT_STATUS_CANCELLED;
   }

@@ -15,7 +15,7 @@ export const DIRECTION_CHEER = 1;
 export const DIRECTION_SKIP = -1;
 
 /** More cards are requested when this many are left. */
-export const REFILL_THRESHOLD = 8;
+const REFILL_THRESHOLD = 8;
 
 const EMPTY_DECK = { cards: [], hasMore: true, error: null, lastSkipped: null };
 
