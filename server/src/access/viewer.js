@@ -96,13 +96,12 @@ export const loadViewer = async (context, { memberId, sessionId }, access) => {
   }
   assertAccess(row.status, access);
   const perks = derivePerks(row.products);
-  return {
-    ...row,
+  return Object.assign(row, {
     id: memberId,
     sessionId,
     perks,
     isVerified: row.status === STATUS_ACTIVE,
     searchCityId: row.travelCityId ?? row.cityId,
     radiusKm: getEffectiveRadiusKm(perks, row.radiusKm),
-  };
+  });
 };

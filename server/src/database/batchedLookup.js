@@ -7,8 +7,8 @@ const MAX_BATCH_SIZE = 200;
 /**
  * Defines a lookup whose concurrent calls share one prepared query. A key holds
  * a UUID or null for each of `keyNames`. `buildQuery(db, key)` returns the query
- * for one key of expressions. Nothing is cached. Returns
- * `(context, key) => Promise<row | undefined>`.
+ * for one key of expressions. Nothing is cached, so a caller may modify its row.
+ * Returns `(context, key) => Promise<row | undefined>`.
  */
 export const defineBatchedLookup = (name, keyNames, buildQuery) => {
   const fetchRows = definePreparedQuery(name, (db, param) => {
@@ -25,8 +25,8 @@ export const defineBatchedLookup = (name, keyNames, buildQuery) => {
     return db
       .selectFrom(keys)
       .crossJoinLateral(buildQuery(db, key).limit(sql.lit(1)).as('found'))
-      .select('lookupNumber')
-      .selectAll('found');
+      .selectAll('found')
+      .select('lookupNumber');
   });
 
   const fetchBatch = async (db, keys) => {
@@ -34,8 +34,9 @@ export const defineBatchedLookup = (name, keyNames, buildQuery) => {
       keyNames.map(keyName => [keyName, keys.map(key => key[keyName])]),
     );
     const results = keys.map(() => undefined);
-    for (const { lookupNumber, ...row } of await fetchRows({ db }, values)) {
-      results[lookupNumber - 1] = row;
+    for (const row of await fetchRows({ db }, values)) {
+      results[row.lookupNumber - 1] = row;
+      delete row.lookupNumber;
     }
     return results;
   };

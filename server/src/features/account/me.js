@@ -77,9 +77,7 @@ export const getMe = async (context, memberId) => {
   const perks = derivePerks(
     row.entitlements.map(entitlement => entitlement.product),
   );
-  return {
-    ...row,
-    ...presentMemberProfile(context, row),
+  return Object.assign(row, presentMemberProfile(context, row), {
     travelCityId: row.travelCity?.id ?? null,
     radiusKm: getEffectiveRadiusKm(perks, row.radiusKm),
     entitlements: row.entitlements.map(entitlement => ({
@@ -87,5 +85,5 @@ export const getMe = async (context, memberId) => {
       purchasedAt: new Date(entitlement.purchasedAt),
     })),
     perks,
-  };
+  });
 };
