@@ -54,7 +54,7 @@ export const acceptConnections = (context, handlers) => {
         session.memberId,
       );
       await loadViewer(context, session, ACCESS_MEMBER);
-      socket.data = { ...session, socketId: socket.id };
+      socket.data = Object.assign(session, { socketId: socket.id });
     } catch (error) {
       const data = toSocketRefusal(context, error);
       return next(Object.assign(new Error(data.message), { data }));

@@ -130,7 +130,10 @@ const deliverMessage = (
   draft,
   { seq, senderName, recipientIds, title },
 ) => {
-  const message = presentMessage(context, { ...draft, seq, senderName });
+  const message = presentMessage(
+    context,
+    Object.assign(draft, { seq, senderName }),
+  );
   // The socket that sent the message gets it in its ack.
   emitToMembers(context, recipientIds, MESSAGE_NEW, message, {
     exceptSocketId: draft.socketId,

@@ -30,8 +30,10 @@ export const selectCardColumns = (query, centerCityId) =>
   ]);
 
 /** A profile with its distance from the viewer's search city and the interests they share. */
-export const presentCard = (context, viewer, row) => ({
-  ...presentMemberProfile(context, row),
-  distanceKm: Math.round(row.distanceKm),
-  sharedInterests: row.interests.filter(key => viewer.interests.includes(key)),
-});
+export const presentCard = (context, viewer, row) =>
+  Object.assign(presentMemberProfile(context, row), {
+    distanceKm: Math.round(row.distanceKm),
+    sharedInterests: row.interests.filter(key =>
+      viewer.interests.includes(key),
+    ),
+  });

@@ -85,7 +85,7 @@ const presentSuggestion = (context, viewer, row) => {
   const sharedCount = card.sharedInterests.length;
   const unionCount =
     viewer.interests.length + card.interests.length - sharedCount;
-  return { ...card, score: sharedCount / unionCount };
+  return Object.assign(card, { score: sharedCount / unionCount });
 };
 
 /** Lists the members who share an interest with the viewer, by Jaccard index, then the newest. */
