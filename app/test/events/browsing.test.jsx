@@ -77,6 +77,16 @@ describe('the Events tab', () => {
     expect(screen.queryByText(/^No events here yet/)).toBeNull();
   });
 
+  test('a filter finds an event that she is invited to', async () => {
+    const event = buildEvent({ role: 'invited', category: 'sports' });
+    await renderApp(createPhoneWithEvents([event]), { screen: 'Events' });
+    await pressControl('Filters');
+    await pressControl('Sports', 'radio');
+    await pressControl('Show events');
+    expect(screen.queryByText('Invitations')).toBeNull();
+    expect(screen.getByText(event.title)).toBeOnTheScreen();
+  });
+
   test('is cached and read-only after an offline restart', async () => {
     const phone = createPhoneWithEvents([buildEvent()]);
     const { unmount } = await renderApp(phone, { screen: 'Events' });
